@@ -1,0 +1,17 @@
+import { Command } from 'commander';
+
+// Each command is declared in a file of its own, and imports what it runs only inside its action,
+// so that no command waits for another's code to load.
+
+const program = new Command('pnpm study').description('Run the server and manage its content.');
+export const library = program
+  .command('library')
+  .description('Check, preview, render and publish the library.');
+
+// One line a command file: addSomeCommand(program) or addSomeCommand(library).
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  program.error(error instanceof Error ? error.message : String(error));
+}
