@@ -55,6 +55,8 @@ CREATE TABLE "attempt_answers" (
 	"family_id" uuid NOT NULL,
 	"response" text,
 	"photo_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"flagged" boolean DEFAULT false NOT NULL,
+	"saved_at" timestamp(3) with time zone,
 	"hinted" boolean DEFAULT false NOT NULL,
 	"correct" boolean,
 	"marks_awarded" double precision,
@@ -192,10 +194,34 @@ CREATE TABLE "mock_tests" (
 	"subject_node_id" uuid NOT NULL,
 	"title" text NOT NULL,
 	"year" integer NOT NULL,
+	"past_paper" boolean DEFAULT false NOT NULL,
 	"duration_min" integer NOT NULL,
+	"paper" jsonb NOT NULL,
 	"question_ids" uuid[] NOT NULL,
 	"total_marks" double precision NOT NULL,
 	"published" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sittings" (
+	"attempt_id" uuid PRIMARY KEY NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"paper" jsonb NOT NULL,
+	"writing_starts_at" timestamp(3) with time zone NOT NULL,
+	"deadline" timestamp(3) with time zone NOT NULL,
+	"results_opened_at" timestamp(3) with time zone,
+	"out_of" double precision,
+	"lost" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"waiting" integer DEFAULT 0 NOT NULL,
+	"claimed_by" uuid,
+	"claimed_until" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"bytes" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "lesson_progress" (
@@ -261,6 +287,9 @@ ALTER TABLE "doubts" ADD CONSTRAINT "doubts_teacher_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "messages" ADD CONSTRAINT "messages_doubt_id_doubts_id_fk" FOREIGN KEY ("doubt_id") REFERENCES "public"."doubts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mock_tests" ADD CONSTRAINT "mock_tests_subject_node_id_syllabus_nodes_id_fk" FOREIGN KEY ("subject_node_id") REFERENCES "public"."syllabus_nodes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sittings" ADD CONSTRAINT "sittings_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sittings" ADD CONSTRAINT "sittings_claimed_by_users_id_fk" FOREIGN KEY ("claimed_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_profile_id_student_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."student_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lesson_progress" ADD CONSTRAINT "lesson_progress_profile_id_student_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."student_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lesson_progress" ADD CONSTRAINT "lesson_progress_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mastery" ADD CONSTRAINT "mastery_profile_id_student_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."student_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -285,5 +314,9 @@ CREATE INDEX "call_requests_doubt_id_index" ON "call_requests" USING btree ("dou
 CREATE INDEX "doubts_profile_id_index" ON "doubts" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "messages_doubt_id_sent_at_index" ON "messages" USING btree ("doubt_id","sent_at");--> statement-breakpoint
 CREATE INDEX "mock_tests_subject_node_id_index" ON "mock_tests" USING btree ("subject_node_id");--> statement-breakpoint
+CREATE INDEX "mock_tests_board_class_level_index" ON "mock_tests" USING btree ("board","class_level");--> statement-breakpoint
+CREATE INDEX "sittings_unscored" ON "sittings" USING btree ("deadline") WHERE "sittings"."out_of" is null;--> statement-breakpoint
+CREATE INDEX "sittings_waiting" ON "sittings" USING btree ("subject_id") WHERE "sittings"."waiting" > 0;--> statement-breakpoint
+CREATE INDEX "uploads_profile_id_created_at_index" ON "uploads" USING btree ("profile_id","created_at");--> statement-breakpoint
 CREATE INDEX "mistake_reports_profile_id_index" ON "mistake_reports" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "study_sessions_profile_id_date_index" ON "study_sessions" USING btree ("profile_id","date");

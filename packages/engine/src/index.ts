@@ -1,6 +1,7 @@
 export * from './marking/mark';
 export * from './mastery/bands';
 export * from './mastery/record-answer';
+export * from './papers';
 export * from './progress/watching';
 export * from './random';
 export * from './syllabus/completion';

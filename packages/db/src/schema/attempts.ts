@@ -39,6 +39,10 @@ export const attemptAnswers = pgTable(
     familyId: uuid().notNull(),
     response: text(),
     photoIds: uuid().array().notNull().default([]),
+    /** Marked for review, in a timed paper. */
+    flagged: boolean().notNull().default(false),
+    /** When the phone last saved it, in a timed paper. Null until the question has been seen. */
+    savedAt: instant(),
     hinted: boolean().notNull().default(false),
     correct: boolean(),
     marksAwarded: doublePrecision(),
