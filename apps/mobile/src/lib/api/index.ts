@@ -1,0 +1,2 @@
+export { ApiError, messageOf, UnreachableError } from '../errors';
+export { call } from './call';

@@ -1,0 +1,2 @@
+export { dropQueryClients, queryClientOf } from './clients';
+export { keptQuery } from './kept-query';

@@ -1,0 +1,2 @@
+// One file an area. Its name begins its keys, as in `t('common.back')`.
+export { common } from './common';
