@@ -58,7 +58,7 @@ export default defineConfig(
   },
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
   {
-    files: ['{apps,packages}/*/src/**/*.{ts,tsx}', 'bench/src/**/*.ts'],
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}', '{bench,scripts}/src/**/*.ts'],
     ignores: TESTS,
     extends: [typescript.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },

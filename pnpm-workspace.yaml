@@ -3,6 +3,7 @@ packages:
   - packages/*
   - e2e
   - bench
+  - scripts
 
 # Metro and Jest expect a flat node_modules.
 nodeLinker: hoisted
