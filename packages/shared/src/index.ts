@@ -3,6 +3,7 @@ export * from './api/endpoint';
 export * from './api/grading';
 export * from './api/lessons';
 export * from './api/mocks';
+export * from './api/practice';
 export * from './api/profiles';
 export * from './api/study';
 export * from './api/uploads';

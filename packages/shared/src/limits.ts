@@ -8,6 +8,7 @@ export const LIMITS = {
   writtenAnswerLength: 10_000,
   photosPerAnswer: 8,
   watchedRanges: 500,
+  packsPerRequest: 8,
   syncBatchItems: 100,
   requestBodyBytes: 2 * 1024 * 1024,
 } as const;
@@ -15,6 +16,7 @@ export const LIMITS = {
 export const DEFAULT_PLAN_MINUTES = { video: 20, test: 10, read: 30 } as const;
 
 export const PRACTICE_TEST = { questions: 10, minutes: 10 } as const;
+export const QUICK_CHECK_QUESTIONS = 12;
 
 /** How many days of history a profile's progress carries, for trends and pace. */
 export const HISTORY_DAYS = 28;

@@ -1,5 +1,4 @@
-export const BANDS = ['easy', 'medium', 'hard'] as const;
-export type Band = (typeof BANDS)[number];
+import { BANDS, type Band } from '@study/shared';
 
 /** The difficulties that each band asks. */
 export const BAND_DIFFICULTIES: Record<Band, readonly number[]> = {

@@ -4,6 +4,10 @@ import { richTextSchema } from './rich-text';
 export const QUESTION_TYPES = ['mcq', 'numeric', 'subjective'] as const;
 export type QuestionType = (typeof QUESTION_TYPES)[number];
 
+/** Difficulty 1–2, 3 and 4–5. */
+export const BANDS = ['easy', 'medium', 'hard'] as const;
+export type Band = (typeof BANDS)[number];
+
 /** What a typed answer must look like, beyond having the key's value. */
 export const answerFormSchema = z.object({
   /** Shown beside the answer box. The child may type it, and need not. */
