@@ -13,11 +13,6 @@ const RUN_LENGTH = 10;
 export type PracticeFocus =
   { kind: 'adaptive' } | { kind: 'topic'; topicId: string } | { kind: 'notebook' };
 
-function sourcesIn(draw: Draw<Candidate>, focusId: string | null): Sources {
-  const stocked = new Set(draw.pool.map(({ topicId }) => topicId));
-  return sourcesOf(draw, focusId, (topicId) => stocked.has(topicId));
-}
-
 function pickByQuota<Q extends Candidate>(
   draw: Draw<Q>,
   sources: Sources,
@@ -32,7 +27,7 @@ function pickByQuota<Q extends Candidate>(
   const topics = sources[QUOTA[turn % QUOTA.length] ?? 'weak'];
   return (
     pickFrom(draw, { topics, recent, weak, reasonFor }) ??
-    // A side that has no question left gives its turn away, so that the test is still ten long.
+    // A side with no question left, or with no pack on an offline phone, gives its turn away.
     pickFrom(draw, { topics: [...weak, ...others], recent, weak, reasonFor })
   );
 }
@@ -70,14 +65,14 @@ export function nextQuestion<Q extends Candidate>(
       return pickFromNotebook(draw, asked);
     case 'topic':
       return pickFrom(draw, {
-        topics: sourcesIn(draw, focus.topicId).weak,
+        topics: sourcesOf(draw, focus.topicId).weak,
         recent,
         reasonFor: ({ mastery }) => ({ kind: 'level', band: difficultyBand(mastery) }),
       });
     case 'adaptive': {
       // A question that the child asked for takes no turn of the quota.
       const turn = history.filter(({ reason }) => reason.kind !== 'similar').length;
-      return pickByQuota(draw, sourcesIn(draw, null), turn, recent);
+      return pickByQuota(draw, sourcesOf(draw), turn, recent);
     }
   }
 }
@@ -108,7 +103,8 @@ export function similarQuestion<Q extends Candidate>(
 
 /** Ten different questions by mastery at the start, or as many as there are. */
 export function drawTest<Q extends Candidate>(draw: Draw<Q>, topicId: string | null = null): Q[] {
-  const sources = sourcesIn(draw, topicId);
+  if (topicId && !draw.pool.some((question) => question.topicId === topicId)) return [];
+  const sources = sourcesOf(draw, topicId);
   const test: Q[] = [];
   for (let turn = 0; turn < PRACTICE_TEST.questions; turn++) {
     const pool = draw.pool.filter((question) => !test.includes(question));

@@ -31,17 +31,9 @@ function threeLowest(studied: TopicStanding[]): TopicStanding[] {
   ].slice(0, WEAK_TOPICS);
 }
 
-/**
- * `focusId` is the topic of a test on one topic. `hasQuestions` leaves out the topics that a phone
- * holds no pack for.
- */
-export function sourcesOf(
-  { subjects, progress }: Learner,
-  focusId: string | null = null,
-  hasQuestions: (topicId: string) => boolean = () => true,
-): Sources {
-  const usable = ({ topic }: Pick<TopicStanding, 'topic'>): boolean =>
-    topic.hasPractice && hasQuestions(topic.id);
+/** `focusId` is the topic of a test or run on one topic. */
+export function sourcesOf({ subjects, progress }: Learner, focusId: string | null = null): Sources {
+  const usable = ({ topic }: Pick<TopicStanding, 'topic'>): boolean => topic.hasPractice;
   const all = topicsOf(subjects).filter(usable);
   const studied = studiedTopics(subjects, progress).filter(usable);
 
