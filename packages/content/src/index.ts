@@ -1,1 +1,3 @@
 export * from './markup';
+export * from './drawing';
+export * from './figures';
