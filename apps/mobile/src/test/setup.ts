@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import '@/lib/i18n';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
+import { closeOutboxes } from '@/features/sync/outboxes';
 import { useConnection } from '@/lib/connection';
 import { dropQueryClients } from '@/lib/query';
 import { resetServer } from './server';
@@ -46,3 +47,5 @@ beforeEach(async () => {
   useConnection.setState('online');
   await AsyncStorage.clear();
 });
+
+afterEach(closeOutboxes);

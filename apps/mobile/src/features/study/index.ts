@@ -1,0 +1,3 @@
+export { syllabusQuery } from './syllabus-query';
+export { useCourse, useStudy, type Course, type Study } from './use-study';
+export { useStudyTime } from './use-study-time';
