@@ -79,6 +79,11 @@ CREATE TABLE "attempts" (
 	"max_score" double precision NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "catalogue_revision" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"stamp" uuid DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "editor_changes" (
 	"record_id" uuid PRIMARY KEY NOT NULL
 );
@@ -267,6 +272,50 @@ CREATE TABLE "study_sessions" (
 	CONSTRAINT "study_sessions_profile_id_id_pk" PRIMARY KEY("profile_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "linked_accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"provider_id" text NOT NULL,
+	"account_id" text NOT NULL,
+	"access_token" text,
+	"refresh_token" text,
+	"id_token" text,
+	"access_token_expires_at" timestamp with time zone,
+	"refresh_token_expires_at" timestamp with time zone,
+	"scope" text,
+	"password" text,
+	CONSTRAINT "linked_accounts_providerId_accountId_unique" UNIQUE("provider_id","account_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer NOT NULL,
+	"expire" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"ip_address" text,
+	"user_agent" text,
+	CONSTRAINT "sessions_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"identifier" text NOT NULL,
+	"value" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "student_profiles" ADD CONSTRAINT "student_profiles_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempt_answers" ADD CONSTRAINT "attempt_answers_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -296,6 +345,8 @@ ALTER TABLE "mastery" ADD CONSTRAINT "mastery_profile_id_student_profiles_id_fk"
 ALTER TABLE "mastery" ADD CONSTRAINT "mastery_node_id_syllabus_nodes_id_fk" FOREIGN KEY ("node_id") REFERENCES "public"."syllabus_nodes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mistake_reports" ADD CONSTRAINT "mistake_reports_profile_id_student_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."student_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "study_sessions" ADD CONSTRAINT "study_sessions_profile_id_student_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."student_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "linked_accounts" ADD CONSTRAINT "linked_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "student_profiles_owner_user_id_index" ON "student_profiles" USING btree ("owner_user_id");--> statement-breakpoint
 CREATE INDEX "attempt_answers_attempt_id_index" ON "attempt_answers" USING btree ("attempt_id");--> statement-breakpoint
 CREATE INDEX "attempt_answers_profile_id_topic_id_answered_at_index" ON "attempt_answers" USING btree ("profile_id","topic_id","answered_at");--> statement-breakpoint
@@ -319,4 +370,7 @@ CREATE INDEX "sittings_unscored" ON "sittings" USING btree ("deadline") WHERE "s
 CREATE INDEX "sittings_waiting" ON "sittings" USING btree ("subject_id") WHERE "sittings"."waiting" > 0;--> statement-breakpoint
 CREATE INDEX "uploads_profile_id_created_at_index" ON "uploads" USING btree ("profile_id","created_at");--> statement-breakpoint
 CREATE INDEX "mistake_reports_profile_id_index" ON "mistake_reports" USING btree ("profile_id");--> statement-breakpoint
-CREATE INDEX "study_sessions_profile_id_date_index" ON "study_sessions" USING btree ("profile_id","date");
+CREATE INDEX "study_sessions_profile_id_date_index" ON "study_sessions" USING btree ("profile_id","date");--> statement-breakpoint
+CREATE INDEX "linked_accounts_user_id_index" ON "linked_accounts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_identifier_index" ON "sign_in_codes" USING btree ("identifier");

@@ -140,3 +140,9 @@ export const questions = pgTable(
 export const editorChanges = pgTable('editor_changes', {
   recordId: uuid().primaryKey(),
 });
+
+/** One row, whose stamp is new after every change, so that each server knows when to drop its caches. */
+export const catalogueRevision = pgTable('catalogue_revision', {
+  id: boolean().primaryKey().default(true),
+  stamp: uuid().notNull().defaultRandom(),
+});

@@ -5,3 +5,4 @@ export * from './columns';
 export * from './doubts';
 export * from './mocks';
 export * from './progress';
+export * from './sign-in';
