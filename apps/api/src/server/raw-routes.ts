@@ -1,0 +1,4 @@
+import type { RawRoute } from '#server/raw-route';
+import { webBuildRoute } from '#server/web-build';
+
+export const RAW_ROUTES: RawRoute[] = [webBuildRoute];
