@@ -12,7 +12,7 @@ export async function nextRoutes(): Promise<Routes> {
   }
   process.env.NEXT_TELEMETRY_DISABLED = '1';
   const { default: next } = await import('next');
-  const app = next({ dev: false, dir: API_ROOT, quiet: true });
+  const app = next({ dev: false, dir: API_ROOT });
   await app.prepare();
   return app.getRequestHandler();
 }
