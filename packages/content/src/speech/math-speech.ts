@@ -56,10 +56,9 @@ function isProse(node: MathNode): boolean {
 
 function speakScripts([base = NOTHING, below = NOTHING, above = NOTHING]: MathNode[]): string {
   const [name, lower, upper] = [speakMath(base), speakMath(below), speakMath(above)];
-  if (isOperator(base, '∫∑∏') || (isOperator(base, ']|') && lower)) {
-    const range = upper ? `from ${lower} to ${upper}` : `over ${lower}`;
-    return `${name.replace(/ of$/, '')} ${range}${name.endsWith(' of') ? ' of' : ','}`;
-  }
+  const range = upper ? `from ${lower} to ${upper}` : `at ${lower}`;
+  if (isOperator(base, '∫∑∏')) return name.replace(/of$/, `${range} of`);
+  if (lower && /[\]|]$/.test(charactersOf(base))) return `${name} ${range},`;
   if (base.text === 'lim') return `the limit, as ${lower}, of`;
   if (base.text === 'log' && lower) return `log to the base ${lower} of`;
   if (above.text === '∘') return `${name}°`;
@@ -96,7 +95,8 @@ function speakRow(nodes: MathNode[]): string {
         ? ` ${speakMath(node)}`
         : ` ${link} ${speakMath(node).replace(/^[ ,]+/, '')}`;
     }
-    return ` ${speakMath(node)}`;
+    const multiplies = isOperator(before, ')') && node.kind === 'mi' && node.text !== 'd';
+    return ` ${multiplies ? 'into ' : ''}${speakMath(node)}`;
   });
   return pieces.join('').trim();
 }
@@ -132,7 +132,7 @@ export function speakMath(node: MathNode): string {
     case 'scripts':
       return speakScripts(node.children);
     case 'mtable':
-      return node.children.map(speakMath).join('; ');
+      return node.children.map(speakMath).join('; next row, ');
     case 'mtr':
       return node.children.map(speakMath).join(', ');
     default:

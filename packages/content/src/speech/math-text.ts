@@ -1,10 +1,10 @@
 import { charactersOf, isNothing, NOTHING, type MathNode } from './math-tree';
 import { shifted, SUBSCRIPTS, SUPERSCRIPTS } from './scripts';
 
-const SPACED = /^[=≠≈≡<>≤≥+−±×÷∝∼≅∥⊥→⟶⇒⟹⇔⟺∈∉⊂⊆∪∩∴∵]$/;
+const SPACED = /^[⇌=≠≈≡<>≤≥+−±×÷∝∼≅∥⊥→⟶⇒⟹⇔⟺∈∉⊂⊆∪∩∴∵]$/;
 
 const bracketed = (text: string): string =>
-  /^(?:[\p{L}\p{N}.√]+|\([^()]*\))$/u.test(text) ? text : `(${text})`;
+  /^(?:[\p{L}\p{N}.√⁺⁻]+|\([^()]*\))$/u.test(text) ? text : `(${text})`;
 
 function scriptText(node: MathNode, alphabet: string, mark: string): string {
   const text = writeMath(node).replaceAll(' ', '');
@@ -26,7 +26,7 @@ function rowText(nodes: MathNode[]): string {
   return pieces
     .join('')
     .replace(/ +/g, ' ')
-    .replace(/ (?=[),])|(?<=\() /g, '')
+    .replace(/ (?=[)\],])|(?<=\() /g, '')
     .trim();
 }
 
@@ -40,7 +40,8 @@ export function writeMath(node: MathNode): string {
     case 'gap':
       return ' ';
     case 'mfrac':
-      return `${bracketed(writeMath(first))}/${bracketed(writeMath(second))}`;
+      // 1/2a could be read as half of a.
+      return `${bracketed(writeMath(first))}/${bracketed(writeMath(second)).replace(/^\d+\p{L}.*/u, '($&)')}`;
     case 'binomial':
       return `${writeMath(first)} choose ${writeMath(second)}`;
     case 'msqrt':

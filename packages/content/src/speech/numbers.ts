@@ -54,12 +54,13 @@ export const speakMixedPart = (fraction: string): string =>
   fraction === 'half' ? 'and a half' : `and ${fraction}`;
 
 export function speakMoney(text: string): string {
-  return text.replace(MONEY, (_, amount: string, scale: string, piece?: string) => {
+  const amounts = text.replace(MONEY, (_, amount: string, scale: string, piece?: string) => {
     if (piece) return `${asQuantity(amount)} rupee${piece}`;
     const [, whole = amount, paise] = (!scale && /^(.+)\.(\d\d)$/.exec(amount)) || [];
     const rupees = `${asQuantity(whole)}${scale} ${whole === '1' && !scale ? 'rupee' : 'rupees'}`;
     return Number(paise) ? `${rupees} ${Number(paise)} paise` : rupees;
   });
+  return amounts.replace(/₹\s*/g, 'rupees ');
 }
 
 export function speakNumbers(text: string): string {

@@ -33,7 +33,6 @@ export const SYMBOLS: Record<string, string> = {
   '∞': 'infinity',
   '%': 'percent',
   '&': 'and',
-  '₹': 'rupees',
   '′': 'dash',
   '″': 'double dash',
   '→': 'gives',
