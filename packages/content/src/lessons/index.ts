@@ -1,2 +1,13 @@
-export { estimateDuration, scheduleLesson, speechOf, timelineOf, type Schedule } from './schedule';
+export { checkLesson, type LessonProblem } from './check';
+export { paintPoster } from './cover';
+export { filmLesson, type Shot } from './film';
+export { FRAME } from './frame';
+export {
+  estimateDuration,
+  estimateSchedule,
+  scheduleLesson,
+  speechOf,
+  timelineOf,
+  type Schedule,
+} from './schedule';
 export { lessonScriptSchema, narrationOf, type LessonScript } from './script';
