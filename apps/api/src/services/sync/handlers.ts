@@ -1,9 +1,11 @@
 import type { SyncItem } from '@study/shared';
+import { storeLessonProgress } from '#services/progress/lesson-progress';
 import { storeMistakeReports } from '#services/progress/mistake-reports';
 import { storeStudyTime } from '#services/progress/study-time';
 import type { SyncHandler } from '#services/sync/types';
 
 export const SYNC_HANDLERS: { [Kind in SyncItem['kind']]?: SyncHandler<Kind> } = {
+  lessonProgress: storeLessonProgress,
   studyTime: storeStudyTime,
   mistakeReport: storeMistakeReports,
 };
