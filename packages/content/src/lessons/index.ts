@@ -11,3 +11,4 @@ export {
   type Schedule,
 } from './schedule';
 export { lessonScriptSchema, narrationOf, type LessonScript } from './script';
+export { RENDERER_VERSION } from './version';
