@@ -88,6 +88,11 @@ CREATE TABLE "editor_changes" (
 	"record_id" uuid PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "images" (
+	"id" text PRIMARY KEY NOT NULL,
+	"source" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "lessons" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"node_id" uuid NOT NULL,

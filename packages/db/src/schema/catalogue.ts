@@ -146,3 +146,10 @@ export const catalogueRevision = pgTable('catalogue_revision', {
   id: boolean().primaryKey().default(true),
   stamp: uuid().notNull().defaultRandom(),
 });
+
+/** What each formula, picture and figure in typeset text is drawn from. */
+export const images = pgTable('images', {
+  /** Its file name, which is a hash of its source. */
+  id: text().primaryKey(),
+  source: jsonb().notNull(),
+});
