@@ -10,6 +10,7 @@ import { catalogueFixtures } from '#test/catalogue';
 import { createClient } from '#test/client';
 import { TestClock } from '#test/clock';
 import { openTestDatabase } from '#test/database';
+import { mockFixtures } from '#test/mocks';
 import { peopleFixtures } from '#test/people';
 import { sourceRoutes } from '#test/source-routes';
 
@@ -53,7 +54,11 @@ export async function startStandIn({ env, routes = sourceRoutes(), ...auth }: St
       return runtime();
     },
     signedOut: createClient(url),
-    make: { ...peopleFixtures(runtime, url), ...catalogueFixtures(runtime) },
+    make: {
+      ...peopleFixtures(runtime, url),
+      ...catalogueFixtures(runtime),
+      ...mockFixtures(runtime),
+    },
 
     /** Stops the server and starts another on the same port, database and data folder. */
     async restart(whileDown?: () => Promise<unknown>) {

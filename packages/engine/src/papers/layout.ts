@@ -1,4 +1,5 @@
 import type { Paper, PaperGroup, PaperItem, PaperSection } from '@study/shared';
+import { sumOf } from '../arithmetic';
 
 /** A section or a group: some items, of which all or the best few count. */
 export type ItemList<Text> = Pick<PaperSection<Text>, 'choose' | 'items'>;
@@ -14,10 +15,6 @@ export interface PlacedQuestion<Text> {
   sectionIndex: number;
   /** The groups that hold it, outermost first. */
   groups: PaperGroup<Text>[];
-}
-
-export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + valueOf(item), 0);
 }
 
 /** The most that can be scored in it. */

@@ -1,5 +1,6 @@
 import type { MarkedAnswer, Paper, PaperItem } from '@study/shared';
-import { marksOf, questionIdsOf, sumOf, totalMarks, type ItemList } from './layout';
+import { sumOf } from '../arithmetic';
+import { marksOf, questionIdsOf, totalMarks, type ItemList } from './layout';
 
 export type AnswerMarks = Pick<MarkedAnswer, 'questionId' | 'attempted' | 'awarded'>;
 

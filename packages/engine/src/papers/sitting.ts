@@ -1,4 +1,5 @@
 import { MINUTE_MS, type Instant, type Paper, type SittingSummary } from '@study/shared';
+import { clamp } from '../arithmetic';
 import { placeQuestions, totalMarks } from './layout';
 import { scorePaper } from './scoring';
 
@@ -52,7 +53,7 @@ const PACE_TOLERANCE = 0.08;
 /** Whole minutes ahead of (or, if negative, behind) an even spread of time over marks. */
 export function minutesAhead(coverage: Coverage, time: WritingTime, now: Instant): number {
   const length = time.deadline - time.writingStartsAt;
-  const used = Math.min(1, Math.max(0, (now - time.writingStartsAt) / length));
+  const used = clamp((now - time.writingStartsAt) / length, 0, 1);
   const lead = coverage.attemptedMarks / coverage.totalMarks - used;
   return Math.abs(lead) < PACE_TOLERANCE ? 0 : Math.trunc((lead * length) / MINUTE_MS) + 0;
 }

@@ -4,6 +4,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { ApiError } from '#lib/errors';
 import type { Runtime } from '#lib/runtime';
 import { profileColumns } from '#services/profiles/columns';
+import { removePhotos } from '#services/uploads/files';
 
 export async function readAccount({ db }: Runtime, userId: string): Promise<Account> {
   const rows = await db
@@ -49,6 +50,11 @@ export async function grantRole(
 }
 
 /** Its sessions and profiles go with it, and all that they own. */
-export async function removeAccount({ db }: Runtime, userId: string): Promise<void> {
-  await db.delete(users).where(eq(users.id, userId));
+export async function removeAccount(runtime: Runtime, userId: string): Promise<void> {
+  const { profiles } = await readAccount(runtime, userId);
+  await runtime.db.delete(users).where(eq(users.id, userId));
+  await removePhotos(
+    runtime,
+    profiles.map(({ id }) => id),
+  );
 }

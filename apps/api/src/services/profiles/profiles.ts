@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { ApiError, notFound } from '#lib/errors';
 import type { Runtime } from '#lib/runtime';
 import { profileColumns } from '#services/profiles/columns';
+import { removePhotos } from '#services/uploads/files';
 
 export function addProfile(
   { db, clock }: Runtime,
@@ -60,7 +61,8 @@ export async function changeProfile(
   return changed;
 }
 
-/** Its attempts, progress, doubts and messages go with it. */
-export async function removeProfile({ db }: Runtime, profileId: string): Promise<void> {
-  await db.delete(studentProfiles).where(eq(studentProfiles.id, profileId));
+/** Its attempts, progress, doubts, messages and photos go with it. */
+export async function removeProfile(runtime: Runtime, profileId: string): Promise<void> {
+  await runtime.db.delete(studentProfiles).where(eq(studentProfiles.id, profileId));
+  await removePhotos(runtime, [profileId]);
 }

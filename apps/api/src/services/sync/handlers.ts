@@ -1,11 +1,13 @@
 import type { SyncItem } from '@study/shared';
 import { storeLessonProgress } from '#services/progress/lesson-progress';
+import { storeMockSaves } from '#services/mocks/saves';
 import { storeMistakeReports } from '#services/progress/mistake-reports';
 import { storeStudyTime } from '#services/progress/study-time';
 import type { SyncHandler } from '#services/sync/types';
 
 export const SYNC_HANDLERS: { [Kind in SyncItem['kind']]?: SyncHandler<Kind> } = {
   lessonProgress: storeLessonProgress,
+  mockSave: storeMockSaves,
   studyTime: storeStudyTime,
   mistakeReport: storeMistakeReports,
 };

@@ -1,0 +1,14 @@
+import { notFound } from '#lib/errors';
+import { sendFile, type RawRoute } from '#server/raw-route';
+import { photosFolder } from '#services/uploads/files';
+import { isLivePhotoLink, PHOTOS_PREFIX } from '#services/uploads/photos';
+
+export const photosRoute: RawRoute = {
+  prefix: PHOTOS_PREFIX,
+  async handle(call) {
+    const { runtime, response, rest, query } = call;
+    if (!isLivePhotoLink(runtime, rest, query)) throw notFound('photo');
+    response.setHeader('cache-control', 'private, max-age=3600');
+    await sendFile(call, rest, { root: photosFolder(runtime) });
+  },
+};
