@@ -1,9 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
-import type { Account, Profile } from '@study/shared';
+import { ageBandOf, type Account, type Profile } from '@study/shared';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
+import { AudienceContext } from '@/components';
 import { tokenStore } from '@/lib/api/tokens';
 import { queryClientOf } from '@/lib/query';
 import { useSession } from '@/stores/session';
@@ -29,9 +30,11 @@ export function renderScreen(
   function Providers({ children }: { children: ReactNode }) {
     return (
       <QueryClientProvider client={queryClientOf(profileId)}>
-        <PaperProvider theme={paperTheme}>
-          <NavigationContainer>{children}</NavigationContainer>
-        </PaperProvider>
+        <AudienceContext value={profile ? ageBandOf(profile.classLevel) : 'adult'}>
+          <PaperProvider theme={paperTheme}>
+            <NavigationContainer>{children}</NavigationContainer>
+          </PaperProvider>
+        </AudienceContext>
       </QueryClientProvider>
     );
   }

@@ -19,6 +19,10 @@ jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => true,
 }));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-secure-store', () => {
   const storage = jest.requireMock('@react-native-async-storage/async-storage');

@@ -1,2 +1,3 @@
 // One file an area. Its name begins its keys, as in `t('common.back')`.
 export { common } from './common';
+export { kit } from './kit';

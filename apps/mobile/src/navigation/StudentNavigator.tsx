@@ -1,0 +1,60 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
+import type { StudentRoutes, StudentTabs } from '@/lib/routes';
+import { Navigation, SCREEN_OPTIONS } from './Navigation';
+import { SCREENS, TABS } from './student-screens';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator<StudentRoutes>();
+const Tab = createBottomTabNavigator<StudentTabs>();
+
+const TAB_PATHS = { Home: 'home', Subjects: 'subjects', Mocks: 'mocks' };
+
+const PATHS: LinkingOptions<StudentRoutes>['config'] = {
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: { screens: TAB_PATHS },
+    Subject: 'subjects/:subjectId',
+    Chapter: 'chapters/:chapterId',
+    Topic: 'topics/:topicId',
+    Player: 'lessons/:lessonId',
+    Practice: 'practice',
+    PracticeTest: 'test',
+    QuickCheck: 'quick-check/:subjectId',
+    Notebook: 'notebook',
+    Exam: 'exams/:attemptId',
+    MockResult: 'results/:attemptId',
+    Analytics: 'analytics',
+    Search: 'search',
+    Downloads: 'downloads',
+  },
+};
+
+function Tabs(): ReactNode {
+  const tabs = (Object.keys(TAB_PATHS) as (keyof StudentTabs)[]).flatMap((name) => {
+    const component = TABS[name];
+    return component ? [<Tab.Screen key={name} name={name} component={component} />] : [];
+  });
+  if (tabs.length === 0) return null;
+  return (
+    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+      {tabs}
+    </Tab.Navigator>
+  );
+}
+
+export function StudentNavigator(): ReactNode {
+  const screens = Object.entries(SCREENS) as [keyof StudentRoutes, ComponentType][];
+  return (
+    <Navigation paths={PATHS}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {screens.map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </Navigation>
+  );
+}
