@@ -1,0 +1,6 @@
+export { expandLibrary } from './expand';
+export { loadLibrary, type Library } from './load';
+export { formatProblem, LibraryError, type Problem } from './problem';
+export type * from './records';
+export type { QuestionRow, QuestionTemplate } from '../questions/row';
+export type { TopicSource } from './topic';

@@ -1,0 +1,27 @@
+import { existsSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { Shelf } from './shelf';
+import { syllabusSourceSchema, type SyllabusSource } from './syllabus';
+import { topicSourceSchema, type TopicSource } from './topic';
+
+export interface Library {
+  root: string;
+  /** By ids such as `maths/algebra/quadratics-by-factorising`. */
+  topics: Shelf<TopicSource>;
+  /** By ids such as `cbse/10/maths`. */
+  syllabuses: Shelf<SyllabusSource>;
+}
+
+const shippedFolder = (): string => resolve(fileURLToPath(import.meta.url), '../../../../../library');
+
+/** Lists the files of a library folder, by default the one that ships with the app. */
+export function loadLibrary(folder: string = shippedFolder()): Library {
+  const root = resolve(folder);
+  if (!existsSync(root)) throw new Error(`There is no library at ${root}.`);
+  return {
+    root,
+    topics: new Shelf(join(root, 'topics'), topicSourceSchema),
+    syllabuses: new Shelf(join(root, 'syllabus'), syllabusSourceSchema),
+  };
+}

@@ -1,0 +1,2 @@
+export { mintVariant } from './mint';
+export type { QuestionRow, QuestionTemplate } from './row';
