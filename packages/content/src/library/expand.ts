@@ -1,5 +1,5 @@
 import type { NoteKind } from '@study/shared';
-import { estimateDuration } from '../lessons';
+import { estimateDuration, type LessonScript } from '../lessons';
 import { writtenRow } from '../questions/written';
 import { stableId, subjectNodeId, topicNodeId } from './ids';
 import type { Library } from './load';
@@ -11,6 +11,9 @@ import { classOfFile, type SchoolClass } from './syllabus';
 // prettier-ignore
 const SUBJECT_ORDER = ['maths', 'science', 'evs', 'physics', 'chemistry', 'biology', 'english', 'social-science', 'history', 'civics', 'geography', 'economics'];
 
+/** Estimating speaks the whole script, so it is done once however many boards share it. */
+const durations = new WeakMap<LessonScript, number>();
+
 type NodeFields = Pick<NodeRecord, 'id' | 'parentId' | 'kind' | 'title' | 'order'> &
   Partial<NodeRecord>;
 
@@ -19,7 +22,13 @@ type NodeFields = Pick<NodeRecord, 'id' | 'parentId' | 'kind' | 'title' | 'order
  * with no topic yet are left out. Throws a `LibraryError` at a file that breaks its schema.
  */
 export function expandLibrary(library: Library, only: Partial<SchoolClass> = {}): LibraryRecords {
-  const records: LibraryRecords = { nodes: [], lessons: [], notes: [], templates: [], questions: [] };
+  const records: LibraryRecords = {
+    nodes: [],
+    lessons: [],
+    notes: [],
+    templates: [],
+    questions: [],
+  };
   for (const schoolClass of classesOf(library, only)) addClass(records, library, schoolClass);
   return records;
 }
@@ -46,7 +55,11 @@ function addClass(records: LibraryRecords, library: Library, files: ClassFiles):
   const written = (topicIds: string[]): string[] => topicIds.filter((id) => library.topics.has(id));
   const subjects = syllabusIds
     .map((id) => library.syllabuses.open(id))
-    .map(({ id, data }) => ({ id, data, topicIds: written(data.chapters.flatMap((c) => c.topics)) }))
+    .map(({ id, data }) => ({
+      id,
+      data,
+      topicIds: written(data.chapters.flatMap((c) => c.topics)),
+    }))
     .filter(({ topicIds }) => topicIds.length > 0)
     .sort((a, b) => subjectRank(a.data.subject) - subjectRank(b.data.subject));
 
@@ -96,14 +109,28 @@ function addLessons(
     if (nodeId !== placed.nodeId) {
       addNode({ id: nodeId, parentId: placed.nodeId, kind: 'subtopic', title, order });
     }
-    const durationSec = Math.round(estimateDuration(script));
-    records.lessons.push({ id: lessonIdOf(placed, order), nodeId, title, order, script, durationSec });
+    const durationSec = durations.get(script) ?? Math.round(estimateDuration(script));
+    durations.set(script, durationSec);
+    records.lessons.push({
+      id: lessonIdOf(placed, order),
+      nodeId,
+      title,
+      order,
+      script,
+      durationSec,
+    });
   });
 }
 
 function notesOf({ nodeId, topic }: PlacedTopic): NoteRecord[] {
   const ofKind = (kind: NoteKind, bodies: string[]): NoteRecord[] =>
-    bodies.map((bodyRich, order) => ({ id: stableId(nodeId, kind, order), nodeId, kind, order, bodyRich }));
+    bodies.map((bodyRich, order) => ({
+      id: stableId(nodeId, kind, order),
+      nodeId,
+      kind,
+      order,
+      bodyRich,
+    }));
   return [
     ...ofKind('revision', [topic.note]),
     ...ofKind('tip', topic.tips),
@@ -115,7 +142,8 @@ function addQuestions(records: LibraryRecords, placed: PlacedTopic): void {
   for (const source of placed.topic.questions) {
     const template = placeQuestion(placed, source);
     const { familyId: id, nodeId } = template;
-    if (source.pick) records.templates.push({ id, nodeId, difficulty: source.difficulty, template });
+    if (source.pick)
+      records.templates.push({ id, nodeId, difficulty: source.difficulty, template });
     else records.questions.push(writtenRow(template));
   }
 }

@@ -3,7 +3,9 @@ import { z } from 'zod';
 /** YAML reads `5` and `true` as a number and a truth value. Here they are words like any other. */
 const scalarSchema = z.union([z.string(), z.number(), z.boolean()]).transform(String);
 
-export const textSchema = scalarSchema.pipe(z.string().trim().min(1, 'Write something here.').max(20_000));
+export const textSchema = scalarSchema.pipe(
+  z.string().trim().min(1, 'Write something here.').max(20_000),
+);
 
 export const titleSchema = scalarSchema.pipe(z.string().trim().min(1).max(160));
 

@@ -2,5 +2,4 @@ export { expandLibrary } from './expand';
 export { loadLibrary, type Library } from './load';
 export { formatProblem, LibraryError, type Problem } from './problem';
 export type * from './records';
-export type { QuestionRow, QuestionTemplate } from '../questions/row';
 export type { TopicSource } from './topic';

@@ -13,7 +13,8 @@ export interface Library {
   syllabuses: Shelf<SyllabusSource>;
 }
 
-const shippedFolder = (): string => resolve(fileURLToPath(import.meta.url), '../../../../../library');
+const shippedFolder = (): string =>
+  resolve(fileURLToPath(import.meta.url), '../../../../../library');
 
 /** Lists the files of a library folder, by default the one that ships with the app. */
 export function loadLibrary(folder: string = shippedFolder()): Library {

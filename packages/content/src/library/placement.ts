@@ -26,7 +26,9 @@ export function placeQuestion(placed: PlacedTopic, source: QuestionSource): Ques
     familyId: stableId(placed.nodeId, 'question', source.id),
     nodeId: scene ? lessonNodeId(placed, scene.lessonIndex) : placed.nodeId,
     topicId: placed.nodeId,
-    scene: scene ? { lessonId: lessonIdOf(placed, scene.lessonIndex), sceneId: scene.sceneId } : null,
+    scene: scene
+      ? { lessonId: lessonIdOf(placed, scene.lessonIndex), sceneId: scene.sceneId }
+      : null,
     readAloud: ageBandOf(placed.classLevel) === 'early',
   };
 }

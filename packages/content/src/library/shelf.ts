@@ -15,7 +15,9 @@ export class Shelf<Data> {
     private readonly folder: string,
     private readonly schema: z.ZodType<Data>,
   ) {
-    const names = existsSync(folder) ? readdirSync(folder, { recursive: true, encoding: 'utf8' }) : [];
+    const names = existsSync(folder)
+      ? readdirSync(folder, { recursive: true, encoding: 'utf8' })
+      : [];
     this.ids = names
       .filter((name) => name.endsWith(EXTENSION))
       .map((name) => name.slice(0, -EXTENSION.length).replaceAll(sep, '/'))

@@ -1,14 +1,5 @@
 import { readFileSync } from 'node:fs';
-import {
-  isMap,
-  isNode,
-  isPair,
-  isScalar,
-  isSeq,
-  parseDocument,
-  visit,
-  type Document,
-} from 'yaml';
+import { isMap, isNode, isPair, isScalar, isSeq, parseDocument, visit, type Document } from 'yaml';
 import type { z } from 'zod';
 import { LibraryError, type Problem, type ValuePath } from './problem';
 

@@ -27,7 +27,11 @@ export function rounded(value: Value, { decimals }: QuestionSource): Value {
 }
 
 /** The value as a key for marking, or undefined if no typed number could equal it. */
-export function keyText(value: Value, source: QuestionSource, filling: Filling): string | undefined {
+export function keyText(
+  value: Value,
+  source: QuestionSource,
+  filling: Filling,
+): string | undefined {
   if (source.decimals !== undefined) return decimalText(asReal(value), source.decimals, 'data');
   if (!isExact(value)) return undefined;
   const places = filling.fractions ? undefined : placesOf(value);
@@ -35,9 +39,14 @@ export function keyText(value: Value, source: QuestionSource, filling: Filling):
 }
 
 /** The value as an option of a `choose` question. */
-export function optionOf({ value, why }: Computed, source: QuestionSource, filling: Filling): Option {
+export function optionOf(
+  { value, why }: Computed,
+  source: QuestionSource,
+  filling: Filling,
+): Option {
   const { choose, decimals, unit } = source;
-  const slot = decimals !== undefined && isReal(value) ? `«fixed(option, ${decimals})»` : '«option»';
+  const slot =
+    decimals !== undefined && isReal(value) ? `«fixed(option, ${decimals})»` : '«option»';
   const pattern = typeof choose === 'string' ? choose : withUnit(slot, unit);
   return { text: fillText(pattern, withValue(filling, 'option', rounded(value, source))), why };
 }

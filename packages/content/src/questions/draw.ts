@@ -1,8 +1,8 @@
 import { shuffle, type Random } from '@study/engine';
 import { countSteps } from './expressions/maths-functions';
 import { fromLiteral, NoValueError } from './expressions/numbers';
-import { areEqual, asExact, asList, asTruth, type Value } from './expressions/values';
-import { fillText, valueOf, withValue, type Filling } from './fill';
+import { areEqual, asExact, asList, type Value } from './expressions/values';
+import { fillText, holds, valueOf, withValue, type Filling } from './fill';
 import type { Choice, QuestionSource } from './source';
 import { NUMBER_LITERAL } from './source-rules';
 
@@ -12,7 +12,10 @@ const TRIES_FOR_ONE_VALUE = 100;
 
 /** One draw of a template's `pick` and `let`. Throws a `NoValueError` if `where` refuses it. */
 export function drawValues(source: QuestionSource, random: Random): Filling {
-  let filling: Filling = { scope: new Map(), fractions: Boolean(source.fractions ?? source.lowest) };
+  let filling: Filling = {
+    scope: new Map(),
+    fractions: Boolean(source.fractions ?? source.lowest),
+  };
   for (const { names, from } of source.pick ?? []) {
     const values =
       typeof from === 'string'
@@ -23,8 +26,9 @@ export function drawValues(source: QuestionSource, random: Random): Filling {
   for (const { name, expression } of source.let ?? []) {
     filling = withValue(filling, name, valueOf(expression, filling));
   }
-  const refusal = source.where?.find((condition) => !asTruth(valueOf(condition, filling)));
-  if (refusal) throw new NoValueError(`\`where\` refuses the values, at «${refusal}».`);
+  if (source.where && !holds(source.where, filling)) {
+    throw new NoValueError(`\`where\` refuses the values, at «${source.where}».`);
+  }
   return filling;
 }
 
@@ -32,9 +36,12 @@ export function drawValues(source: QuestionSource, random: Random): Filling {
 function drawFromRange(range: string, count: number, filling: Filling, random: Random): Value[] {
   const [, length, from, to, step = '1', except = ''] = RANGE.exec(range) ?? [];
   if (!from || !to) {
-    throw new Error(`"${range}" is not a range such as 1..9 or a [list]. Put a formula in \`let\`.`);
+    throw new Error(
+      `"${range}" is not a range such as 1..9 or a [list]. Put a formula in \`let\`.`,
+    );
   }
-  const exact = (expression: string): ReturnType<typeof asExact> => asExact(valueOf(expression, filling));
+  const exact = (expression: string): ReturnType<typeof asExact> =>
+    asExact(valueOf(expression, filling));
   const [first, stride] = [exact(from), exact(step)];
   const size = countSteps(first, exact(to), stride);
   const barred = asList(valueOf(`[${except}]`, filling));
@@ -51,7 +58,8 @@ function drawFromRange(range: string, count: number, filling: Filling, random: R
     return Array.from({ length: items }, () => drawOne([]));
   };
   const values: Value[] = [];
-  while (values.length < count) values.push(length ? drawList(Number(exact(length))) : drawOne(values));
+  while (values.length < count)
+    values.push(length ? drawList(Number(exact(length))) : drawOne(values));
   return values;
 }
 
@@ -60,8 +68,14 @@ function drawFromList(list: Choice[], count: number, random: Random): Choice[] {
   if (count === 1) return shuffle(list, random).slice(0, 1);
   const rows = list.map((item) => (Array.isArray(item) ? item : [item]));
   const width = rows[0]?.length ?? 1;
-  if (rows.some((row) => row.length !== width) || count % width !== 0 || count > rows.length * width) {
-    throw new Error(`These ${count} names do not fit their rows. Give every row one value for each name.`);
+  if (
+    rows.some((row) => row.length !== width) ||
+    count % width !== 0 ||
+    count > rows.length * width
+  ) {
+    throw new Error(
+      `These ${count} names do not fit their rows. Give every row one value for each name.`,
+    );
   }
   return shuffle(rows, random).flat().slice(0, count);
 }

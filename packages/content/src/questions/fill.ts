@@ -2,7 +2,7 @@ import { evaluate } from './expressions/evaluate';
 import type { Setting } from './expressions/number-text';
 import { show } from './expressions/show';
 import { bracketed } from './expressions/text-functions';
-import { isReal, type Scope, type Value } from './expressions/values';
+import { asTruth, isReal, type Scope, type Value } from './expressions/values';
 
 export interface Filling {
   scope: Scope;
@@ -44,7 +44,9 @@ export function fillFigure(json: string, filling: Filling): string {
   const fill = (part: unknown): unknown => {
     if (typeof part === 'string') {
       const expression = WHOLE_SLOT.exec(part)?.[1];
-      return expression ? dataOf(evaluate(expression, filling.scope, style)) : fillText(part, filling, 'data');
+      return expression
+        ? dataOf(evaluate(expression, filling.scope, style))
+        : fillText(part, filling, 'data');
     }
     if (Array.isArray(part)) return part.map(fill);
     if (typeof part !== 'object' || part === null) return part;
@@ -57,6 +59,11 @@ export function fillFigure(json: string, filling: Filling): string {
 
 export function valueOf(expression: string, { scope, fractions }: Filling): Value {
   return evaluate(expression, scope, { setting: 'text', fractions });
+}
+
+/** Whether a condition, or each of a list of them, is true. */
+export function holds(condition: string, filling: Filling): boolean {
+  return [valueOf(condition, filling)].flat().every(asTruth);
 }
 
 export function withValue(filling: Filling, name: string, value: Value): Filling {

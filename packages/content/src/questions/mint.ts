@@ -61,7 +61,9 @@ function variantOf(source: QuestionSource, drawn: Filling): Variant {
   };
   const right = asOption({ value });
   if (right.text === undefined) {
-    throw new Error(`The answer ${describe(value)} cannot be typed exactly. Add \`decimals\` or \`choose\`.`);
+    throw new Error(
+      `The answer ${describe(value)} cannot be typed exactly. Add \`decimals\` or \`choose\`.`,
+    );
   }
   const candidates = computeSlips(source, filling)
     .map((slip) => ({ ...asOption(slip), slip }))
@@ -72,7 +74,11 @@ function variantOf(source: QuestionSource, drawn: Filling): Variant {
   const answering = source.choose
     ? { answer: undefined, right, wrong }
     : { answer: right.text, slips: wrong };
-  return { source: { ...fillWording(source, shown), ...answering }, filling, slips: wrong.map(({ slip }) => slip) };
+  return {
+    source: { ...fillWording(source, shown), ...answering },
+    filling,
+    slips: wrong.map(({ slip }) => slip),
+  };
 }
 
 function fillWording(source: QuestionSource, filling: Filling): QuestionSource {
@@ -105,7 +111,11 @@ function distinctFrom<Wrong extends Option>(right: Option, wrong: Wrong[]): Wron
   return wrong.filter((option, at) => seen.indexOf(optionMarkup(option)) === at + 1);
 }
 
-function enoughWrong<Wrong extends Option>(right: Option, wrong: Wrong[], written: number): Wrong[] {
+function enoughWrong<Wrong extends Option>(
+  right: Option,
+  wrong: Wrong[],
+  written: number,
+): Wrong[] {
   const distinct = distinctFrom(right, wrong).slice(0, WRONG_OPTIONS);
   if (distinct.length >= Math.min(written, WRONG_OPTIONS)) return distinct;
   throw new NoValueError('Some options come out the same. Add a spare wrong one.');

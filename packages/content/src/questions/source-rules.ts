@@ -30,16 +30,25 @@ export function marksOf({ scheme, marks }: QuestionSource): number {
 export function keyMistakes(source: QuestionSource): { key: Key; message: string }[] {
   const kind = kindOf(source);
   if (!kind) {
-    return [{ key: 'id', message: 'Give this question `answer`, `right`, `assertion` or `scheme`.' }];
+    return [
+      { key: 'id', message: 'Give this question `answer`, `right`, `assertion` or `scheme`.' },
+    ];
   }
   const has = (key: Key): boolean => source[key] !== undefined;
-  const flag = (keys: Key[], isMistake: (key: Key) => boolean, message: string): ReturnType<typeof keyMistakes> =>
-    keys.filter(isMistake).map((key) => ({ key, message }));
+  const flag = (
+    keys: Key[],
+    isMistake: (key: Key) => boolean,
+    message: string,
+  ): ReturnType<typeof keyMistakes> => keys.filter(isMistake).map((key) => ({ key, message }));
   const isWritten = !source.pick;
   const numbers = { answer: [source.answer], slips: source.slips?.map(({ text }) => text ?? '') };
 
   return [
-    ...flag(KINDS[kind].needs, (key) => !has(key), `A question with \`${kind}\` needs this. Add it.`),
+    ...flag(
+      KINDS[kind].needs,
+      (key) => !has(key),
+      `A question with \`${kind}\` needs this. Add it.`,
+    ),
     ...flag(
       KIND_KEYS,
       (key) => has(key) && !keysOf(kind).includes(key),
@@ -55,7 +64,11 @@ export function keyMistakes(source: QuestionSource): { key: Key; message: string
         ),
       'Without `pick`, write plain numbers such as 12, -0.5 or 3/4. For words, use `right` and `wrong`.',
     ),
-    ...flag(['choose'], (key) => has(key) && !source.slips?.length, 'Add `slips` to be the wrong options.'),
+    ...flag(
+      ['choose'],
+      (key) => has(key) && !source.slips?.length,
+      'Add `slips` to be the wrong options.',
+    ),
     ...flag(
       ['marks'],
       (key) => has(key) && source.marks !== marksOf(source),

@@ -41,6 +41,13 @@ const choiceSchema: z.ZodType<Choice> = z.lazy(() =>
   z.union([z.literal(''), textSchema, z.array(choiceSchema)]),
 );
 
+/** YAML reads `[hcf(a, b), 2]` as a list, cut at every comma, so it is joined up again. */
+const expressionSchema = z.union([textSchema, z.array(choiceSchema).transform(listExpression)]);
+
+function listExpression(choice: Choice): string {
+  return Array.isArray(choice) ? `[${choice.map(listExpression).join(', ')}]` : choice;
+}
+
 const fieldsSchema = z.strictObject({
   /** Names the question's family within its topic, so it never changes. */
   id: slugSchema,
@@ -55,10 +62,11 @@ const fieldsSchema = z.strictObject({
     )
     .optional(),
   let: z
-    .record(z.string(), z.union([textSchema, z.array(textSchema).transform((list) => `[${list.join()}]`)]))
+    .record(z.string(), expressionSchema)
     .transform((map) => Object.entries(map).map(([name, expression]) => ({ name, expression })))
     .optional(),
-  where: z.union([textSchema.transform((one) => [one]), z.array(textSchema)]).optional(),
+  /** A condition, or a list of them. */
+  where: expressionSchema.optional(),
   /** Shows three quarters as a fraction, not as 0.75. */
   fractions: z.literal(true).optional(),
 
@@ -73,7 +81,7 @@ const fieldsSchema = z.strictObject({
   slips: mistakesSchema.optional(),
   /** Offers the answer and its slips as options. Text is how to show each `«option»`. */
   choose: z.union([z.literal(true), z.string().includes('option')]).optional(),
-  check: textSchema.optional(),
+  check: expressionSchema.optional(),
 
   right: z.union([bareSchema, figureOptionSchema.transform((option): Option => option)]).optional(),
   wrong: mistakesSchema.optional(),

@@ -1,4 +1,19 @@
-import { create, isAccessorNode, isArrayNode, isConditionalNode, isConstantNode, isFunctionNode, isOperatorNode, isParenthesisNode, isRelationalNode, isSymbolNode, parseDependencies, type BigNumber, type FactoryFunctionMap, type MathNode } from 'mathjs';
+import {
+  create,
+  isAccessorNode,
+  isArrayNode,
+  isConditionalNode,
+  isConstantNode,
+  isFunctionNode,
+  isOperatorNode,
+  isParenthesisNode,
+  isRelationalNode,
+  isSymbolNode,
+  parseDependencies,
+  type BigNumber,
+  type FactoryFunctionMap,
+  type MathNode,
+} from 'mathjs';
 import { MATHS_FUNCTIONS, type Functions } from './maths-functions';
 import * as real from './numbers';
 import type { Style } from './show';
@@ -66,7 +81,8 @@ class Evaluation {
     if (isConstantNode(node)) return constantOf(node.value);
     if (isParenthesisNode(node)) return of(node.content);
     if (isArrayNode(node)) return node.items.map(of);
-    if (isConditionalNode(node)) return of(asTruth(of(node.condition)) ? node.trueExpr : node.falseExpr);
+    if (isConditionalNode(node))
+      return of(asTruth(of(node.condition)) ? node.trueExpr : node.falseExpr);
     if (isSymbolNode(node)) {
       const value = scope.get(node.name) ?? CONSTANTS.get(node.name);
       if (value !== undefined) return value;
@@ -103,7 +119,8 @@ class Evaluation {
 
   /** `each(k, list, k^2)` and `filter(k, list, k > 2)`. */
   private loop(name: 'each' | 'filter', [item, list, body]: MathNode[], scope: Scope): Value {
-    if (!isSymbolNode(item) || !list || !body) throw new Error(`Write ${name}(k, list, expression)`);
+    if (!isSymbolNode(item) || !list || !body)
+      throw new Error(`Write ${name}(k, list, expression)`);
     const values = asList(this.valueOf(list, scope));
     const run = (value: Value): Value => this.valueOf(body, new Map(scope).set(item.name, value));
     return name === 'each' ? values.map(run) : values.filter((value) => asTruth(run(value)));

@@ -1,7 +1,17 @@
 import Fraction from 'fraction.js';
 import * as real from './numbers';
 import { NoValueError, type Real } from './numbers';
-import { areEqual, asExact, asInteger, asList, asReal, asText, MAX_LIST_LENGTH, whole, type Value } from './values';
+import {
+  areEqual,
+  asExact,
+  asInteger,
+  asList,
+  asReal,
+  asText,
+  MAX_LIST_LENGTH,
+  whole,
+  type Value,
+} from './values';
 
 export type Functions = Record<string, (...values: Value[]) => Value>;
 
@@ -19,8 +29,12 @@ function realsOf(values: Value[]): Real[] {
 const sorted = (values: Value[]): Real[] => realsOf(values).sort(real.compare);
 const sum = (values: Value[]): Real => values.flat().map(asReal).reduce(real.add, whole(0));
 const mean = (values: Value[]): Real => real.divide(sum(values), whole(values.flat().length));
-const hcf = (...values: Value[]): Real => realsOf(values).map(asExact).reduce((a, b) => a.gcd(b));
-const floor = (value: Real): Fraction => real.isExact(value) ? value.floor() : whole(Math.floor(value));
+const hcf = (...values: Value[]): Real =>
+  realsOf(values)
+    .map(asExact)
+    .reduce((a, b) => a.gcd(b));
+const floor = (value: Real): Fraction =>
+  real.isExact(value) ? value.floor() : whole(Math.floor(value));
 
 function median(values: Real[]): Real {
   const middle = (values.length - 1) / 2;
@@ -56,7 +70,9 @@ function factors(value: number): number[] {
   const withPrime = (found: number[], prime: number): number[] => [
     ...new Set([...found, ...found.map((factor) => factor * prime)]),
   ];
-  return primeFactors(value).reduce(withPrime, [1]).sort((a, b) => a - b);
+  return primeFactors(value)
+    .reduce(withPrime, [1])
+    .sort((a, b) => a - b);
 }
 
 /** How many values there are from `from` to `to`, both included. */
@@ -94,7 +110,10 @@ export const MATHS_FUNCTIONS: Functions = {
 
   hcf,
   gcd: hcf,
-  lcm: (...values) => realsOf(values).map(asExact).reduce((a, b) => a.lcm(b)),
+  lcm: (...values) =>
+    realsOf(values)
+      .map(asExact)
+      .reduce((a, b) => a.lcm(b)),
   factors: (n) => factors(asInteger(n)).map(whole),
   primeFactors: (n) => primeFactors(asInteger(n)).map(whole),
   digits: (n) => [...String(Math.abs(asInteger(n)))].map(Number).map(whole),

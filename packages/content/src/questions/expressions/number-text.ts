@@ -20,11 +20,17 @@ export function placesOf({ d }: Fraction): number | undefined {
   return undefined;
 }
 
-export function decimalText(value: Real, places: number, setting: Setting, groupFrom = GROUP_FROM): string {
+export function decimalText(
+  value: Real,
+  places: number,
+  setting: Setting,
+  groupFrom = GROUP_FROM,
+): string {
   const rounded = round(value, places);
   const digits = String(rounded.mul(10n ** BigInt(places)).n).padStart(places + 1, '0');
   const units = BigInt(digits.slice(0, digits.length - places));
-  const grouped = setting === 'data' || units < groupFrom ? String(units) : indianGrouping.format(units);
+  const grouped =
+    setting === 'data' || units < groupFrom ? String(units) : indianGrouping.format(units);
   const minus = setting === 'text' ? '−' : '-';
   return [
     rounded.lt(0) ? minus : '',
@@ -45,7 +51,9 @@ export function irrationalTex(value: number): string {
   if (isExact(ofPi)) return fractionTex(ofPi, '\\pi ');
   const square = multiply(value, value);
   if (!isExact(square) || square.n * square.d > MAX_RADICAND ** 2) {
-    throw new Error(`${value} has no exact form. Show it with round(x, places) or fixed(x, places)`);
+    throw new Error(
+      `${value} has no exact form. Show it with round(x, places) or fixed(x, places)`,
+    );
   }
   const radicand = primeFactors(Number(square.n * square.d)).reduce(
     (product, prime) => (product % prime === 0 ? product / prime : product * prime),

@@ -72,7 +72,9 @@ export function root(value: Real, degree: number): Real {
     return negate(root(negate(value), degree));
   }
   if (isExact(value)) {
-    const [top, bottom] = [value.n, value.d].map((part) => Math.round(Number(part) ** (1 / degree)));
+    const [top, bottom] = [value.n, value.d].map((part) =>
+      Math.round(Number(part) ** (1 / degree)),
+    );
     const guess = new Fraction(BigInt(top ?? 0), BigInt(bottom ?? 1));
     if (guess.pow(degree).equals(value)) return guess;
   }

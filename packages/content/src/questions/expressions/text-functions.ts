@@ -24,24 +24,38 @@ export function textFunctions(style: Style): Functions {
 
   return {
     frac: (top, bottom) =>
-      new Tex(bottom === undefined ? show(top, { setting: 'tex', fractions: true }) : `\\frac{${tex(top)}}{${tex(bottom)}}`),
+      new Tex(
+        bottom === undefined
+          ? show(top, { setting: 'tex', fractions: true })
+          : `\\frac{${tex(top)}}{${tex(bottom)}}`,
+      ),
     mixed: (x) => new Tex(mixedTex(asExact(x))),
     fixed: (x, places) => decimalText(asReal(x), asInteger(places), style.setting),
     plain: (x) => show(x, { ...style, setting: 'data' }),
     grouped: (x) => decimalText(asReal(x), placesOf(asExact(x)) ?? 2, groupedSetting(style), 0n),
-    rupees: (x) => `₹${decimalText(asReal(x), asExact(x).d === 1n ? 0 : 2, groupedSetting(style), 0n)}`,
-    sci: (x, places) => new Tex(scientificTex(asReal(x), places === undefined ? undefined : asInteger(places))),
+    rupees: (x) =>
+      `₹${decimalText(asReal(x), asExact(x).d === 1n ? 0 : 2, groupedSetting(style), 0n)}`,
+    sci: (x, places) =>
+      new Tex(scientificTex(asReal(x), places === undefined ? undefined : asInteger(places))),
     primePowers: (n) => new Tex(primePowersTex(asInteger(n))),
 
     paren: (x) => (Number(asReal(x)) < 0 ? new Tex(bracketed(tex(x))) : x),
     signed: (x, factor = '') => new Tex(term(asReal(x), tex(factor))),
     terms: (...parts) =>
-      sumOf(parts.map((part, at) => (at % 2 === 0 ? term(asReal(part), tex(parts[at + 1] ?? '')) : ''))),
+      sumOf(
+        parts.map((part, at) => (at % 2 === 0 ? term(asReal(part), tex(parts[at + 1] ?? '')) : '')),
+      ),
     poly(...parts) {
       const variable = parts.find((part) => typeof part === 'string') ?? 'x';
-      const coefficients = parts.filter((part) => part !== variable).flat().map(asReal);
-      const powerOf = (degree: number): string => ['', variable][degree] ?? `${variable}^{${degree}}`;
-      return sumOf(coefficients.map((value, at) => term(value, powerOf(coefficients.length - 1 - at))));
+      const coefficients = parts
+        .filter((part) => part !== variable)
+        .flat()
+        .map(asReal);
+      const powerOf = (degree: number): string =>
+        ['', variable][degree] ?? `${variable}^{${degree}}`;
+      return sumOf(
+        coefficients.map((value, at) => term(value, powerOf(coefficients.length - 1 - at))),
+      );
     },
 
     plural: (n, one, many = `${asText(one)}s`) =>

@@ -11,7 +11,8 @@ export type Scope = ReadonlyMap<string, Value>;
 
 export const MAX_LIST_LENGTH = 10_000;
 
-export const isReal = (value: unknown): value is Real => isExact(value) || typeof value === 'number';
+export const isReal = (value: unknown): value is Real =>
+  isExact(value) || typeof value === 'number';
 
 export function asReal(value: Value | undefined): Real {
   if (isReal(value)) return value;

@@ -1,0 +1,2 @@
+export { finishQuestion, typeset } from './finish';
+export { renderImage, type ImageSource, type NamedImage } from './images';
