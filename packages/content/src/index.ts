@@ -3,6 +3,7 @@ export * from './figures';
 export * from './lessons';
 export * from './library';
 export * from './markup';
+export * from './papers';
 export * from './questions';
 export * from './speech';
 export * from './typeset';

@@ -1,3 +1,4 @@
+export * from './arithmetic';
 export * from './marking/mark';
 export * from './mastery/bands';
 export * from './mastery/record-answer';
@@ -25,5 +26,5 @@ export * from './practice/packs';
 export * from './practice/quick-check';
 export * from './practice/select';
 export type { Draw, Picked, Reason } from './practice/pick';
-export { lastSeen, type Candidate } from './practice/pool';
+export { bestOf, lastSeen, type Candidate } from './practice/pool';
 export { topicsAtHand, type Learner } from './practice/sources';

@@ -1,5 +1,6 @@
 import type { NoteKind } from '@study/shared';
 import { estimateDuration, type LessonScript } from '../lessons';
+import { assemblePapers } from '../papers/assemble';
 import { writtenRow } from '../questions/written';
 import { stableId, subjectNodeId, topicNodeId } from './ids';
 import type { Library } from './load';
@@ -28,6 +29,8 @@ export function expandLibrary(library: Library, only: Partial<SchoolClass> = {})
     notes: [],
     templates: [],
     questions: [],
+    mocks: [],
+    paperQuestions: [],
   };
   for (const schoolClass of classesOf(library, only)) addClass(records, library, schoolClass);
   return records;
@@ -68,6 +71,12 @@ function addClass(records: LibraryRecords, library: Library, files: ClassFiles):
     const subjectId = subjectNodeId(subject.id);
     const details = { title, subjectKey, textbook, provisional };
     addNode({ id: subjectId, parentId: null, kind: 'subject', order: subjectOrder, ...details });
+
+    if (library.papers.has(subject.id)) {
+      const { mocks, questions } = assemblePapers(library, subject.id);
+      records.mocks.push(...mocks);
+      records.paperQuestions.push(...questions);
+    }
 
     // A prerequisite may sit in another subject of the class, as a graph in maths does for physics.
     const nodeOfNeed = (topicId: string): string[] => {

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { papersSourceSchema, type PapersSource } from '../papers/source';
 import { Shelf } from './shelf';
 import { syllabusSourceSchema, type SyllabusSource } from './syllabus';
 import { topicSourceSchema, type TopicSource } from './topic';
@@ -11,6 +12,8 @@ export interface Library {
   topics: Shelf<TopicSource>;
   /** By ids such as `cbse/10/maths`. */
   syllabuses: Shelf<SyllabusSource>;
+  /** By the ids of their syllabuses. */
+  papers: Shelf<PapersSource>;
 }
 
 const shippedFolder = (): string =>
@@ -24,5 +27,6 @@ export function loadLibrary(folder: string = shippedFolder()): Library {
     root,
     topics: new Shelf(join(root, 'topics'), topicSourceSchema),
     syllabuses: new Shelf(join(root, 'syllabus'), syllabusSourceSchema),
+    papers: new Shelf(join(root, 'papers'), papersSourceSchema),
   };
 }

@@ -30,5 +30,6 @@ export function placeQuestion(placed: PlacedTopic, source: QuestionSource): Ques
       ? { lessonId: lessonIdOf(placed, scene.lessonIndex), sceneId: scene.sceneId }
       : null,
     readAloud: ageBandOf(placed.classLevel) === 'early',
+    reservesVariants: placed.classLevel === '10' || placed.classLevel === '12',
   };
 }

@@ -1,5 +1,6 @@
 import type { NodeKind, NoteKind } from '@study/shared';
 import type { LessonScript } from '../lessons/script';
+import type { MockRecord, PaperQuestionRow } from '../papers';
 import type { QuestionRow, QuestionTemplate } from '../questions/row';
 import type { SchoolClass } from './syllabus';
 
@@ -54,4 +55,7 @@ export interface LibraryRecords {
   templates: TemplateRecord[];
   /** The written questions. */
   questions: QuestionRow[];
+  mocks: MockRecord[];
+  /** The mocks' questions. Several may be of one family, and some may be in `questions` too. */
+  paperQuestions: PaperQuestionRow[];
 }

@@ -1,4 +1,5 @@
 import { createRandom } from '@study/engine';
+import { contentHash } from '../library/ids';
 import { computeSlips, keyText, optionOf, rounded, type Computed } from './computed-answer';
 import { drawValues } from './draw';
 import { NoValueError } from './expressions/numbers';
@@ -10,6 +11,9 @@ import { optionMarkup, writtenRow } from './written';
 
 const MAX_DRAWS = 2000;
 const WRONG_OPTIONS = 3;
+/** One variant in this many is kept back for papers. */
+const RESERVED_ONE_IN = 8;
+const SEED_STRIDE = 1_000_003;
 
 export interface Variant {
   /** The template as a written question. */
@@ -20,10 +24,32 @@ export interface Variant {
   slips: Computed[];
 }
 
-/** The same template and seed always give the same question. */
+function variantRow(template: QuestionTemplate, seed: number): QuestionRow {
+  return writtenRow({ ...template, source: drawVariant(template.source, seed).source });
+}
+
+/** By the question and its answer alone, so that other wrong options do not make it a new one. */
+function isReserved({ stem, options, answerKey }: QuestionRow): boolean {
+  const hash = contentHash([stem, options[Number(answerKey)] ?? answerKey]);
+  return parseInt(hash.slice(0, 8), 16) % RESERVED_ONE_IN === 0;
+}
+
+/** The same template and seed always give the same question. It passes over reserved variants. */
 export function mintVariant(template: QuestionTemplate, seed: number): QuestionRow {
-  const { source } = drawVariant(template.source, seed);
-  return { ...writtenRow({ ...template, source }), seed };
+  let row = variantRow(template, seed);
+  for (let again = 1; template.reservesVariants && again < 20 && isReserved(row); again++) {
+    row = variantRow(template, seed + again * SEED_STRIDE);
+  }
+  return { ...row, seed };
+}
+
+/** A variant that practice never gives, if that seed draws one. */
+export function mintReservedVariant(
+  template: QuestionTemplate,
+  seed: number,
+): QuestionRow | undefined {
+  const row = variantRow(template, seed);
+  return isReserved(row) ? { ...row, seed } : undefined;
 }
 
 /** Draws again until the values meet `where`, and every expression and option works with them. */

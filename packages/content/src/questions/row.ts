@@ -14,6 +14,8 @@ export interface QuestionTemplate extends Placement {
   source: QuestionSource;
   /** The class cannot read yet. */
   readAloud: boolean;
+  /** The class sits a board exam, so some variants are kept back for its papers. */
+  reservesVariants?: boolean;
 }
 
 /** A row of the questions table. Its text is markup. */

@@ -17,7 +17,8 @@ const VERDICT_OPTIONS = [
 ];
 
 /** The row of a question that has no values left to fill in. */
-export function writtenRow({ source, readAloud, ...placement }: QuestionTemplate): QuestionRow {
+export function writtenRow(template: QuestionTemplate): QuestionRow {
+  const { source, readAloud, familyId, nodeId, topicId, scene } = template;
   const stem = stemOf(source);
   const answering = answeringOf(source, stem);
   const content = {
@@ -30,9 +31,8 @@ export function writtenRow({ source, readAloud, ...placement }: QuestionTemplate
     difficulty: source.difficulty,
     marks: marksOf(source),
   };
-  const { familyId, nodeId, scene } = placement;
   const id = stableId(familyId, nodeId, scene?.sceneId ?? '', contentHash(content));
-  return { id, ...placement, ...content, sourceYear: null, seed: null };
+  return { id, familyId, nodeId, topicId, scene, ...content, sourceYear: null, seed: null };
 }
 
 export function optionMarkup({ text = '', figure }: Option): string {

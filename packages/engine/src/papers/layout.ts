@@ -32,7 +32,13 @@ export function questionIdsOf(node: PaperItem<unknown> | ItemList<unknown>): str
   return 'items' in node ? node.items.flatMap(questionIdsOf) : [node.questionId];
 }
 
-export function isEitherOr({ choose, items }: ItemList<unknown>): boolean {
+export function isEitherOr({
+  choose,
+  items,
+}: {
+  choose: number | null;
+  items: unknown[];
+}): boolean {
   return choose === 1 && items.length === 2;
 }
 

@@ -1,0 +1,2 @@
+export type { MockRecord } from './assemble';
+export type { PaperQuestionRow } from './stock';
