@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { messageOf } from '@/lib/errors';
 import { radius, space, tone as tones, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
@@ -31,6 +32,11 @@ export function Notice({ tone = 'info', icon, children }: Props): ReactNode {
       </Text>
     </Stack>
   );
+}
+
+/** Why a save failed. It shows nothing while there is no error. */
+export function Failure({ error }: { error: unknown }): ReactNode {
+  return error ? <Notice tone="bad">{messageOf(error)}</Notice> : null;
 }
 
 const styles = StyleSheet.create({

@@ -38,3 +38,8 @@ export type StudentScreenProps<Name extends keyof StudentRoutes> = NativeStackSc
 export function useStudentNavigation(): NativeStackNavigationProp<StudentRoutes> {
   return useNavigation();
 }
+
+export type SignInRoutes = { Welcome: undefined; Code: { email: string } };
+
+/** A signed-in family, before a child is chosen. */
+export type FamilyRoutes = { Role: undefined; Profiles: undefined; ProfileSetup: undefined };

@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactNode } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { CrashBoundary } from '@/components';
 import type { StudentRoutes, StudentTabs } from '@/lib/routes';
 import { Navigation, SCREEN_OPTIONS } from './Navigation';
 import { SCREENS, TABS } from './student-screens';
@@ -32,6 +33,10 @@ const PATHS: LinkingOptions<StudentRoutes>['config'] = {
   },
 };
 
+function guarded({ children }: { children: ReactNode }): ReactElement {
+  return <CrashBoundary>{children}</CrashBoundary>;
+}
+
 function Tabs(): ReactNode {
   const tabs = (Object.keys(TAB_PATHS) as (keyof StudentTabs)[]).flatMap((name) => {
     const component = TABS[name];
@@ -39,7 +44,11 @@ function Tabs(): ReactNode {
   });
   if (tabs.length === 0) return null;
   return (
-    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenLayout={guarded}
+      screenOptions={SCREEN_OPTIONS}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {tabs}
     </Tab.Navigator>
   );
@@ -49,7 +58,7 @@ export function StudentNavigator(): ReactNode {
   const screens = Object.entries(SCREENS) as [keyof StudentRoutes, ComponentType][];
   return (
     <Navigation paths={PATHS}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenLayout={guarded} screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {screens.map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />

@@ -1,14 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { ageBandOf, type Account, type Profile } from '@study/shared';
-import { QueryClientProvider } from '@tanstack/react-query';
+import type { Account, Profile } from '@study/shared';
 import { render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { PaperProvider } from 'react-native-paper';
-import { AudienceContext } from '@/components';
 import { tokenStore } from '@/lib/api/tokens';
-import { queryClientOf } from '@/lib/query';
+import { Providers } from '@/Providers';
 import { useSession } from '@/stores/session';
-import { paperTheme } from '@/theme/paper';
 import { anAccount, aProfile } from './fixtures';
 
 interface Who {
@@ -18,25 +14,22 @@ interface Who {
   account?: Account | null;
 }
 
-/** Renders inside the app's providers, by default as a signed-in class 10 student. */
-export function renderScreen(
+/** Renders a navigator, by default as a signed-in class 10 student. */
+export function renderApp(
   element: ReactElement,
   { profile = aProfile(), account = anAccount({ profiles: profile ? [profile] : [] }) }: Who = {},
+  wrapper: (props: { children: ReactNode }) => ReactNode = Providers,
 ) {
-  const profileId = (account && profile?.id) ?? null;
   tokenStore.setState(account && { token: 'token', refreshToken: 'refresh' }, true);
-  useSession.setState({ account, profileId });
+  useSession.setState({ account, profileId: (account && profile?.id) ?? null });
+  return render(element, { wrapper });
+}
 
-  function Providers({ children }: { children: ReactNode }) {
-    return (
-      <QueryClientProvider client={queryClientOf(profileId)}>
-        <AudienceContext value={profile ? ageBandOf(profile.classLevel) : 'adult'}>
-          <PaperProvider theme={paperTheme}>
-            <NavigationContainer>{children}</NavigationContainer>
-          </PaperProvider>
-        </AudienceContext>
-      </QueryClientProvider>
-    );
-  }
-  return render(element, { wrapper: Providers });
+/** The same for one screen or part, which has no navigation container of its own. */
+export function renderScreen(element: ReactElement, who?: Who) {
+  return renderApp(element, who, ({ children }) => (
+    <Providers>
+      <NavigationContainer>{children}</NavigationContainer>
+    </Providers>
+  ));
 }

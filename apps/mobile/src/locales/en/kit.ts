@@ -1,10 +1,15 @@
 export const kit = {
   connection: {
-    offline: 'You’re offline. Saved lessons and practice still work.',
-    unreachable: 'Can’t reach the server. Saved work is safe.',
+    offline: 'You’re offline. What’s saved still works.',
+    unreachable: 'Can’t reach the server. We’ll keep trying.',
   },
   needsConnection: 'This needs a connection',
   didNotLoad: 'That didn’t load',
+  crash: {
+    title: 'Oops!',
+    what: 'This page stopped working',
+    next: 'What you saved is safe. Try again, or go back.',
+  },
   watched: 'Watched',
   clearDate: 'Clear the date',
   tabs: { Home: 'Home', Subjects: 'Subjects', Mocks: 'Mock tests' },

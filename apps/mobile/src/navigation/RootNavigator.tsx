@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { activeProfileOf, useSession } from '@/stores/session';
+import { EditorNavigator } from './EditorNavigator';
+import { FamilyNavigator } from './FamilyNavigator';
+import { SignInNavigator } from './SignInNavigator';
+import { StudentNavigator } from './StudentNavigator';
+
+export function RootNavigator(): ReactNode {
+  const account = useSession((session) => session.account);
+  const profile = useSession(activeProfileOf);
+  if (!account) return <SignInNavigator />;
+  if (account.role === 'editor') return <EditorNavigator />;
+  // The key keeps one child's screens and their state from another.
+  return profile ? <StudentNavigator key={profile.id} /> : <FamilyNavigator />;
+}
