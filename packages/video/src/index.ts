@@ -1,3 +1,3 @@
-export { renderPoster } from './poster';
-export { renderVideo } from './render';
-export { VideoStore, type StoredVideo } from './store';
+// Quick to load: the canvas and TeX stay in the render process and in `./pictures`.
+export { renderApart } from './render-apart';
+export { videoIdOf, VideoStore, type StoredVideo } from './store';

@@ -1,4 +1,4 @@
-import { paintPoster, type LessonScript } from '@study/content/lessons';
+import { lessonScriptSchema, paintPoster } from '@study/content/lessons';
 import { rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { flush, type VideoStore } from './store';
@@ -7,13 +7,9 @@ import { createSurface } from './surface';
 const POSTER = { height: 432, quality: 80 };
 
 /** Draws a lesson's poster into the store. It needs no video, voice or ffmpeg. */
-export async function renderPoster(
-  store: VideoStore,
-  id: string,
-  script: LessonScript,
-): Promise<void> {
+export async function renderPoster(store: VideoStore, id: string, script: unknown): Promise<void> {
   const { canvas, ctx } = createSurface(POSTER.height);
-  paintPoster(ctx, script);
+  paintPoster(ctx, lessonScriptSchema.parse(script));
   await store.inScratch(async (scratch) => {
     const draft = join(scratch, 'poster.webp');
     await writeFile(draft, await canvas.encode('webp', POSTER.quality));

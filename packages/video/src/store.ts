@@ -1,4 +1,4 @@
-import { RENDERER_VERSION } from '@study/content/lessons';
+import { RENDERER_VERSION } from '@study/content/lessons/version';
 import {
   VIDEO_QUALITIES,
   videoTimelineSchema,
@@ -7,7 +7,7 @@ import {
 } from '@study/shared';
 import { createHash } from 'node:crypto';
 import { mkdir, mkdtemp, open, readdir, readFile, rm, stat } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
+import { basename, join, resolve } from 'node:path';
 import { chooseVoice, type Voice } from './voice';
 
 export interface VideoSettings {
@@ -25,7 +25,7 @@ export const TIMELINE_FILE = 'timeline.json';
 const ABANDONED_AFTER_MS = 60 * 60 * 1000;
 
 /** The result, or undefined if the file that it needs is not there. */
-export async function ifPresent<Result>(reading: Promise<Result>): Promise<Result | undefined> {
+async function ifPresent<Result>(reading: Promise<Result>): Promise<Result | undefined> {
   return reading.catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'ENOENT') throw error;
     return undefined;
@@ -40,17 +40,22 @@ export async function flush(...paths: string[]): Promise<void> {
   }
 }
 
-/** Where videos and posters are kept. A video's `id` is the hash of its script. */
+const sha256 = (content: unknown): string =>
+  createHash('sha256').update(JSON.stringify(content)).digest('hex');
+
+/** Lessons with the same script share one video, whichever board and class they are in. */
+export const videoIdOf = (script: unknown): string => sha256(script).slice(0, 32);
+
+/** Where videos and posters are kept, by `videoIdOf`. */
 export class VideoStore {
   readonly voice: Voice;
-  private readonly root: string;
+  readonly root: string;
   private readonly edition: string;
 
   constructor(readonly settings: VideoSettings) {
     this.voice = chooseVoice(settings.voiceCommand);
     this.root = resolve(settings.dataDir, 'videos');
-    const recipe = JSON.stringify([RENDERER_VERSION, this.voice.id]);
-    this.edition = createHash('sha256').update(recipe).digest('hex').slice(0, 8);
+    this.edition = sha256([RENDERER_VERSION, this.voice.id]).slice(0, 8);
   }
 
   folderOf(id: string): string {
@@ -64,6 +69,12 @@ export class VideoStore {
 
   posterPath(id: string): string {
     return `${this.folderOf(id)}.webp`;
+  }
+
+  /** Those of the videos that have been narrated, at the cost of one look at the disk. */
+  async begun(ids: string[]): Promise<string[]> {
+    const names = new Set(await ifPresent(readdir(this.root)));
+    return ids.filter((id) => names.has(basename(this.folderOf(id))));
   }
 
   /** What can be played so far, if anything. */

@@ -12,6 +12,7 @@ export class JobRunner implements Jobs {
   private readonly boss: PgBoss;
   private readonly workerIds = new Map<string, string[]>();
   private readonly sweptAt = new Map<Sweep, Instant>();
+  private readonly closing = new AbortController();
   private sweeping = Promise.resolve();
   private timer?: NodeJS.Timeout;
 
@@ -54,6 +55,7 @@ export class JobRunner implements Jobs {
   /** A job that is cut short is marked failed, and retried as its queue says. */
   async close(): Promise<void> {
     clearInterval(this.timer);
+    this.closing.abort();
     await this.sweeping;
     await this.boss.stop({ graceful: false });
   }
@@ -66,7 +68,7 @@ export class JobRunner implements Jobs {
     const { name } = queue;
     return this.boss.work<object>(name, { pollingIntervalSeconds: POLL_SECONDS }, async (jobs) => {
       try {
-        for (const { data } of jobs) await queue.work(this.runtime(), data);
+        for (const { data } of jobs) await queue.work(this.runtime(), data, this.closing.signal);
       } catch (err) {
         this.runtime().logger.error({ err }, `A job of "${name}" failed`);
         throw err;

@@ -7,7 +7,8 @@ export interface Queue<Data extends object> {
   options?: Omit<PgBoss.Queue, 'name'>;
   /** How many of its jobs one server works on at a time. One, unless set. */
   workers?: number;
-  work(runtime: Runtime, data: Data): Promise<void>;
+  /** `closing` fires when the server stops, so that long work can stop with it. */
+  work(runtime: Runtime, data: Data, closing: AbortSignal): Promise<void>;
 }
 
 /**

@@ -26,6 +26,8 @@ const configSchema = z.object({
   /** How many reverse proxies stand before the server. With none, `X-Forwarded-For` is ignored. */
   TRUSTED_PROXIES: wholeNumber.default(0),
   SECRET: z.string().min(32).optional(),
+  /** Speaks the lessons in place of the default voice: text in, WAV out. */
+  VOICE_COMMAND: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
 });
 export type Config = z.infer<typeof configSchema>;

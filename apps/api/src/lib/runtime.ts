@@ -1,6 +1,7 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import type { Db } from '@study/db';
 import type { Instant } from '@study/shared';
+import type { VideoStore } from '@study/video';
 import type { Logger } from 'pino';
 import type { Jobs } from '#jobs/types';
 import type { Config } from '#lib/config';
@@ -25,10 +26,12 @@ export interface Runtime {
   jobs: Jobs;
   logger: Logger;
   mailer: Mailer;
+  videos: VideoStore;
   /** Heavy code, loaded on first use and never bundled. Services import only its types. */
   load: {
     auth: () => Promise<Auth>;
     content: () => Promise<typeof import('@study/content')>;
+    video: () => Promise<typeof import('@study/video')>;
   };
   /** See `perRuntime`. */
   kept: Map<string, unknown>;

@@ -2,6 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Database } from '@study/db';
 import { openDatabase } from '@study/db/open';
+import { VideoStore } from '@study/video';
 import { pino } from 'pino';
 import { JobRunner } from '#jobs/runner';
 import type { Config } from '#lib/config';
@@ -44,10 +45,12 @@ export async function openRuntime(config: Config, overrides: Overrides = {}): Pr
     jobs,
     logger: pino({ level: config.LOG_LEVEL, base: null }),
     mailer: overrides.mailer ?? createMailer(config),
+    videos: new VideoStore({ dataDir: DATA_DIR, voiceCommand: config.VOICE_COMMAND }),
     load: {
       auth: () =>
         (auth ??= import('#server/auth').then(({ createAuth }) => createAuth(runtime, overrides))),
       content: () => import('@study/content'),
+      video: () => import('@study/video'),
     },
     kept: new Map(),
   };

@@ -2,9 +2,11 @@ import { createHash, randomUUID } from 'node:crypto';
 import { mastery, notes, syllabusNodes } from '@study/db';
 import type { lessons, questions, videoAssets } from '@study/db';
 import type { NodeKind } from '@study/shared';
+import { SHORT_LESSON, stockVideo } from '@study/video/test';
 import type { Runtime } from '#lib/runtime';
 import { editCatalogue, type CatalogueEdit } from '#services/catalogue/edit';
 import type { RowOf } from '#services/catalogue/upsert';
+import { storeTimeline } from '#services/lessons/durations';
 
 export type TestNode = RowOf<typeof syllabusNodes>;
 type QuestionRow = RowOf<typeof questions>;
@@ -51,6 +53,14 @@ export function catalogueFixtures(runtime: () => Runtime) {
       const asset = { id: row.videoAssetId, script, timeline };
       await edit((catalogue) => catalogue.saveLessons([row], [asset]));
       return row;
+    },
+
+    /** A real narrated video, ready in every quality: about 15 s, or repeated to `durationSec`. */
+    async playableLesson(node: TestNode, { durationSec, ...changes }: LessonChanges = {}) {
+      const row = await fixtures.lesson(node, { script: SHORT_LESSON, ...changes });
+      const timeline = await stockVideo(runtime().videos, row.videoAssetId, durationSec);
+      await storeTimeline(runtime(), row.videoAssetId, timeline);
+      return { ...row, durationSec: timeline.durationSec, timeline };
     },
 
     async note({ id: nodeId }: TestNode, changes?: Partial<RowOf<typeof notes>>) {

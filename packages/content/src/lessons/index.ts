@@ -1,4 +1,4 @@
-export { checkLesson, type LessonProblem } from './check';
+export { checkLesson } from './check';
 export { paintPoster } from './cover';
 export { filmLesson, type Shot } from './film';
 export { FRAME } from './frame';
@@ -11,4 +11,3 @@ export {
   type Schedule,
 } from './schedule';
 export { lessonScriptSchema, narrationOf, type LessonScript } from './script';
-export { RENDERER_VERSION } from './version';

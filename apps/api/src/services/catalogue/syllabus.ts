@@ -5,6 +5,7 @@ import { groupBy } from '#lib/group-by';
 import type { Runtime } from '#lib/runtime';
 import { prepare, type Prepared } from '#lib/serve';
 import { untilCatalogueChanges } from '#services/catalogue/revision';
+import { POSTERS_PREFIX } from '#services/lessons/video-links';
 
 type NodeRow = typeof syllabusNodes.$inferSelect & { hasQuestions: boolean; hasMocks: boolean };
 type LessonRow = typeof lessons.$inferSelect;
@@ -32,7 +33,7 @@ function assemble(nodes: NodeRow[], lessonRows: LessonRow[]): Syllabus {
       id,
       title,
       durationSec,
-      poster: `/posters/${videoAssetId}`,
+      poster: POSTERS_PREFIX + videoAssetId,
       subtopicId: node.kind === 'subtopic' ? node.id : null,
     }));
 

@@ -4,6 +4,7 @@ import type { LessonProgress } from '@study/shared';
 import { and, eq } from 'drizzle-orm';
 import { anyOf } from '#lib/any-of';
 import { notFound } from '#lib/errors';
+import { prepareNextLessons } from '#services/lessons/look-ahead';
 import type { SyncHandler } from '#services/sync/types';
 
 /** A lesson that was unpublished or is of another class still counts: it may have been downloaded. */
@@ -28,6 +29,12 @@ export const storeLessonProgress: SyncHandler<'lessonProgress'> = async (context
     } else {
       refuse(item, notFound('lesson'));
     }
+  }
+
+  const isNewlyComplete = ({ id, stored }: (typeof found)[number]): boolean =>
+    !stored?.completedAt && Boolean(merged.get(id)?.completedAt);
+  if (found.some(isNewlyComplete)) {
+    context.afterCommit(() => prepareNextLessons(context.runtime, profile.id));
   }
 
   for (const [lessonId, progress] of merged) {

@@ -1,0 +1,107 @@
+import { MINUTE_MS, VIDEO_QUALITIES, type Instant, type VideoQuality } from '@study/shared';
+import type { Queue } from '#jobs/types';
+import { perRuntime, type Runtime } from '#lib/runtime';
+import { adoptVideo } from '#services/lessons/durations';
+import { scriptOf } from '#services/lessons/scripts';
+
+interface RenderData {
+  id: string;
+  qualities: readonly VideoQuality[];
+}
+
+interface Render {
+  fraction: number;
+  background: boolean;
+  stop: AbortController;
+}
+
+const LOWEST = VIDEO_QUALITIES.slice(0, 1);
+/** A failure is told once, if asked about this soon. The next request tries again. */
+const FAILURE_STANDS_MS = MINUTE_MS;
+
+/** Background work, the most pressing first. */
+const BACKLOG = {
+  beingWatched: { priority: 2, qualities: VIDEO_QUALITIES },
+  comingNext: { priority: 1, qualities: LOWEST },
+  sharpening: { priority: 0, qualities: VIDEO_QUALITIES },
+};
+
+const running = perRuntime('running renders', () => new Map<string, Render>());
+const failures = perRuntime('failed renders', () => new Map<string, Instant>());
+
+async function render(
+  runtime: Runtime,
+  { id, qualities }: RenderData,
+  background: boolean,
+  closing: AbortSignal,
+): Promise<void> {
+  const renders = running(runtime);
+  const other = renders.get(id);
+  if (other && (background || !other.background)) return;
+  // A child is waiting now, and a process's low priority cannot be raised again.
+  other?.stop.abort();
+
+  const current: Render = { fraction: 0, background, stop: new AbortController() };
+  const signal = AbortSignal.any([closing, current.stop.signal]);
+  renders.set(id, current);
+  try {
+    const made = (await runtime.videos.find(id))?.files.map(({ quality }) => quality) ?? [];
+    if (qualities.every((quality) => made.includes(quality))) return;
+    const script = await scriptOf(runtime, id);
+    if (!script && background) return;
+    const { renderApart } = await runtime.load.video();
+    const onProgress = (fraction: number): void => void (current.fraction = fraction);
+    await renderApart(
+      runtime.videos,
+      { id, script, qualities },
+      { background, signal, onProgress },
+    );
+    await adoptVideo(runtime, id);
+  } catch (error) {
+    if (signal.aborted) return;
+    if (!background) failures(runtime).set(id, runtime.clock.now());
+    throw error;
+  } finally {
+    if (renders.get(id) === current) renders.delete(id);
+  }
+}
+
+// With the `short` policy, a job is dropped if one with the same key is already waiting.
+
+/** For a child who is waiting: the lowest quality, at full priority. */
+export const renderNow: Queue<{ id: string }> = {
+  name: 'render-now',
+  options: { policy: 'short', retryLimit: 0 },
+  workers: 2,
+  work: (runtime, { id }, closing) => render(runtime, { id, qualities: LOWEST }, false, closing),
+};
+
+export const renderLater: Queue<RenderData> = {
+  name: 'render-later',
+  options: { policy: 'short', retryLimit: 2, retryDelay: 60 },
+  work: (runtime, data, closing) => render(runtime, data, true, closing),
+};
+
+export function renderInBackground(
+  runtime: Runtime,
+  id: string,
+  reason: keyof typeof BACKLOG,
+): Promise<void> {
+  const { priority, qualities } = BACKLOG[reason];
+  return runtime.jobs.send(
+    renderLater,
+    { id, qualities },
+    { priority, singletonKey: `${id} ${reason}` },
+  );
+}
+
+/** Sees that a video with no file is being made at once. Returns how far it is, or that it failed. */
+export async function hurry(runtime: Runtime, id: string): Promise<number | 'failed'> {
+  const current = running(runtime).get(id);
+  if (current && !current.background) return current.fraction;
+  const failedAt = failures(runtime).get(id) ?? -Infinity;
+  failures(runtime).delete(id);
+  if (runtime.clock.now() - failedAt < FAILURE_STANDS_MS) return 'failed';
+  await runtime.jobs.send(renderNow, { id }, { singletonKey: id });
+  return 0;
+}

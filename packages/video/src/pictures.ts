@@ -1,0 +1,2 @@
+export { drawContactSheet } from './contact-sheet';
+export { renderPoster } from './poster';
