@@ -27,4 +27,4 @@ export * from './practice/quick-check';
 export * from './practice/select';
 export type { Draw, Picked, Reason } from './practice/pick';
 export { bestOf, lastSeen, type Candidate } from './practice/pool';
-export { topicsAtHand, type Learner } from './practice/sources';
+export { subjectsFor, topicsAtHand, type Learner } from './practice/sources';

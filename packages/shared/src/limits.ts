@@ -6,6 +6,7 @@ export const LIMITS = {
   planMinutes: { min: 5, max: 60 },
   typedAnswerLength: 200,
   writtenAnswerLength: 10_000,
+  reportCommentLength: 1000,
   photosPerAnswer: 8,
   watchedRanges: 500,
   packsPerRequest: 8,

@@ -1,6 +1,7 @@
-import type { Instant, Progress, Subject } from '@study/shared';
-import { isSecure, roundMastery } from '../mastery/bands';
-import { topicsOf } from '../syllabus/outline';
+import type { Instant, Profile, Progress, Subject, Syllabus } from '@study/shared';
+import { isSecure } from '../mastery/bands';
+import { weakestFirst } from '../plan/recommendation';
+import { chosenSubjects, topicsOf } from '../syllabus/outline';
 import { standingOf, studiedTopics, type TopicStanding } from '../syllabus/studied';
 
 const WEAK_TOPICS = 3;
@@ -20,14 +21,25 @@ export interface Sources {
   others: TopicStanding[];
 }
 
-function lowestFirst(topics: TopicStanding[]): TopicStanding[] {
-  return [...topics].sort((a, b) => roundMastery(a.mastery) - roundMastery(b.mastery));
+/** The chosen subjects, and the one that the child has opened (by its id or a topic's), chosen or not. */
+export function subjectsFor(
+  syllabus: Syllabus,
+  profile: Profile,
+  openedId: string | null,
+): Subject[] {
+  const chosen = chosenSubjects(syllabus, profile);
+  return syllabus.subjects.filter(
+    (subject) =>
+      chosen.includes(subject) ||
+      subject.id === openedId ||
+      topicsOf([subject]).some(({ topic }) => topic.id === openedId),
+  );
 }
 
 function threeLowest(studied: TopicStanding[]): TopicStanding[] {
   return [
-    ...lowestFirst(studied.filter((topic) => topic.hasCompletedLesson)),
-    ...lowestFirst(studied.filter((topic) => !topic.hasCompletedLesson)),
+    ...weakestFirst(studied.filter((topic) => topic.hasCompletedLesson)),
+    ...weakestFirst(studied.filter((topic) => !topic.hasCompletedLesson)),
   ].slice(0, WEAK_TOPICS);
 }
 

@@ -85,7 +85,7 @@ const mistakeReportItemSchema = z.object({
   subject: z.enum(['question', 'lesson']),
   subjectId: z.uuid(),
   reason: z.enum(MISTAKE_REASONS),
-  comment: z.string().max(1000),
+  comment: z.string().max(LIMITS.reportCommentLength),
 });
 
 export const syncItemSchema = z.discriminatedUnion('kind', [

@@ -4,3 +4,5 @@ export { kit } from './kit';
 export { accounts } from './accounts';
 export { editor } from './editor';
 export { profiles } from './profiles';
+export { questions } from './questions';
+export { practice } from './practice';

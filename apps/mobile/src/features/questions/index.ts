@@ -1,0 +1,5 @@
+export { AnswerReview } from './AnswerReview';
+export { Explanation } from './Explanation';
+export { QuestionStem, QuestionView } from './QuestionView';
+export { ReportMistake } from './ReportMistake';
+export { useVoice } from './use-voice';
