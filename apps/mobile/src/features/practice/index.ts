@@ -1,0 +1,6 @@
+export { AdaptivePracticeCard, NotebookCard, QuickCheckCard } from './EntryCards';
+export { Notebook } from './Notebook';
+export { PackKeeper } from './packs/PackKeeper';
+export { PracticeRun } from './run/PracticeRun';
+export { TestFlow } from './tests/TestFlow';
+export { TopicPractice } from './TopicPractice';

@@ -1,0 +1,126 @@
+import { markResponse, type Picked } from '@study/engine';
+import type { Question } from '@study/shared';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { Screen, Stack, Tag, useAudience } from '@/components';
+import { Explanation, QuestionView, ReportMistake } from '@/features/questions';
+import { size } from '@/theme';
+import { Stars } from '../Stars';
+import { AnswerBar } from './AnswerBar';
+import { CoachCard } from './CoachCard';
+import { FeedbackBar } from './FeedbackBar';
+import { HintCard } from './HintCard';
+import { ReasonLine } from './ReasonLine';
+import { ROUND, type Outcome, type Run } from './run';
+
+/** How much of the marked answer stays in view above the teaching. */
+const CONTEXT_ABOVE = 4 * size.button;
+
+interface Work {
+  turn: number;
+  response: string;
+  hinted?: boolean;
+  isUnreadable?: boolean;
+  outcome?: Outcome;
+}
+
+interface Props {
+  title: string;
+  run: Run;
+  turn: number;
+  picked: Picked<Question>;
+  onNext: (chosen?: Picked<Question>) => void;
+}
+
+function feel(correct: boolean): void {
+  if (Platform.OS === 'web') return;
+  const { Success, Warning } = NotificationFeedbackType;
+  notificationAsync(correct ? Success : Warning).catch(() => undefined);
+}
+
+export function PracticeQuestion({ title, run, turn, picked, onNext }: Props): ReactNode {
+  const { t } = useTranslation();
+  const isEarly = useAudience() === 'early';
+  const animated = !useReducedMotion();
+  const scroll = useRef<ScrollView>(null);
+  const [saved, setWork] = useState<Work>();
+  const work: Work = saved?.turn === turn ? saved : { turn, response: '' };
+  const { response, hinted = false, isUnreadable, outcome } = work;
+  const { question } = picked;
+
+  useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [turn]);
+  // While the child reads the feedback. A failure leaves the run on the packs that it has.
+  useEffect(() => {
+    if (outcome) run.stock().catch(() => undefined);
+  }, [outcome, run]);
+
+  function check(): void {
+    if (response === '') return;
+    const verdict = markResponse(question, response);
+    if (verdict === 'unreadable') return setWork({ ...work, isUnreadable: true });
+    feel(verdict === 'correct');
+    setWork({ ...work, outcome: run.answer(question, response, verdict === 'correct', hinted) });
+  }
+
+  function showTeaching({ nativeEvent }: LayoutChangeEvent): void {
+    if (outcome?.correct && !outcome.moment) return;
+    scroll.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - CONTEXT_ABOVE), animated });
+  }
+
+  const count = run.results.length;
+  const roundStart = ROUND * Math.floor((outcome ? count - 1 : count) / ROUND);
+  const rightSince = (start: number): number => run.results.slice(start).filter(Boolean).length;
+  const tally = <Tag tone="good" label={t('practice.tally', { right: rightSince(0), count })} />;
+  return (
+    <Screen
+      title={title}
+      backIcon="close"
+      scrollRef={scroll}
+      actions={!isEarly && count > 0 && tally}
+      hero={
+        isEarly ? (
+          <Stars count={rightSince(roundStart)} total={ROUND} />
+        ) : (
+          <ReasonLine picked={picked} />
+        )
+      }
+      footer={
+        outcome ? (
+          <FeedbackBar {...{ question, response, outcome, turn, hinted, onNext }} />
+        ) : (
+          <AnswerBar
+            onHint={
+              question.hint.length > 0 && !hinted
+                ? () => setWork({ ...work, hinted: true })
+                : undefined
+            }
+            onSkip={() => onNext()}
+            onCheck={response === '' ? undefined : check}
+          />
+        )
+      }
+    >
+      <QuestionView
+        key={turn}
+        question={question}
+        response={response}
+        onChange={(changed) => setWork({ ...work, response: changed, isUnreadable: false })}
+        onSubmit={outcome ? () => onNext() : check}
+        isUnreadable={isUnreadable}
+        answerKey={outcome && question.answerKey}
+      >
+        {hinted && !outcome && <HintCard question={question} />}
+      </QuestionView>
+      {outcome && (
+        <Stack onLayout={showTeaching}>
+          {outcome.moment && <CoachCard moment={outcome.moment} run={run} question={question} />}
+          <Explanation question={question} response={response} />
+          <ReportMistake subject="question" subjectId={question.id} />
+        </Stack>
+      )}
+    </Screen>
+  );
+}
