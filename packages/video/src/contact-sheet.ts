@@ -57,9 +57,12 @@ function lessonTiles(script: LessonScript): Tile[] {
 export function drawContactSheet(lessons: LessonScript[], questions: QuestionRow[]): Buffer {
   const cards = questions.map((question) => questionCard(question, TILE_WIDTH));
   const rows = [...lessons.map(lessonTiles), cards].flatMap((tiles) =>
-    tiles.flatMap((_, index) => (index % COLUMNS === 0 ? [tiles.slice(index, index + COLUMNS)] : [])),
+    tiles.flatMap((_, index) =>
+      index % COLUMNS === 0 ? [tiles.slice(index, index + COLUMNS)] : [],
+    ),
   );
-  const heightOf = (row: Tile[]): number => Math.ceil(Math.max(...row.map((tile) => tile.height))) + GAP;
+  const heightOf = (row: Tile[]): number =>
+    Math.ceil(Math.max(...row.map((tile) => tile.height))) + GAP;
   const height = rows.reduce((sum, row) => sum + heightOf(row), GAP);
   const canvas = createCanvas(COLUMNS * (TILE_WIDTH + GAP) + GAP, height);
   const ctx = canvas.getContext('2d');

@@ -6,6 +6,7 @@ import {
   type VideoTimeline,
 } from '@study/shared';
 import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, open, readdir, readFile, rm, stat } from 'node:fs/promises';
 import { basename, join, resolve } from 'node:path';
 import { chooseVoice, type Voice } from './voice';
@@ -69,6 +70,10 @@ export class VideoStore {
 
   posterPath(id: string): string {
     return `${this.folderOf(id)}.webp`;
+  }
+
+  missing(id: string, qualities: readonly VideoQuality[]): VideoQuality[] {
+    return qualities.filter((quality) => !existsSync(this.videoPath(id, quality)));
   }
 
   /** Those of the videos that have been narrated, at the cost of one look at the disk. */

@@ -1,4 +1,6 @@
 import { Command } from 'commander';
+import { addLibraryPreview } from '#cli/library-preview';
+import { addLibraryRender } from '#cli/library-render';
 
 // Each command is declared in a file of its own, and imports what it runs only inside its action,
 // so that no command waits for another's code to load.
@@ -9,6 +11,8 @@ export const library = program
   .description('Check, preview, render and publish the library.');
 
 // One line a command file: addSomeCommand(program) or addSomeCommand(library).
+addLibraryPreview(library);
+addLibraryRender(library);
 
 try {
   await program.parseAsync();

@@ -33,7 +33,13 @@ export const LOOKS: Record<SceneKind | 'plain', Look> = {
   plain: { ...BLUES, picture: 'open-book' },
   hook: { ...YELLOWS, label: 'Look', picture: 'magnifying-glass-tilted-right' },
   idea: { ...BLUES, label: 'Big idea', picture: 'light-bulb' },
-  example: { ...BLUES, ground: PALETTE.cream, label: 'Example', picture: 'pencil' },
+  example: {
+    ...BLUES,
+    ground: PALETTE.cream,
+    soft: PALETTE.peach,
+    label: 'Example',
+    picture: 'pencil',
+  },
   mistake: {
     label: 'Watch out',
     picture: 'warning',

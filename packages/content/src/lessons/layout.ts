@@ -99,8 +99,9 @@ function merit({ column, figureBox }: Required<Arrangement>, figures: SceneFigur
 
 function arrange(lines: Line[], figures: SceneFigure[], numbered: boolean): Arrangement {
   if (lines.length === 0) return { figureBox: STAGE };
-  // Only a line or two may be set as large as a picture.
-  const sizes = LINE_SIZES.filter((size) => lines.length <= 2 || size <= 34);
+  // Only one or two things on the board may be set as large as a picture.
+  const things = lines.length + Math.min(1, figures.length);
+  const sizes = LINE_SIZES.filter((size) => things <= 2 || size <= 34);
   const choices = sizes.flatMap((size) => {
     const column = (share: number): Column => setColumn(lines, size, STAGE.width * share, numbered);
     const shares = figures.length > 0 ? COLUMN_SHARES : [];

@@ -52,6 +52,8 @@ export function setColumn(lines: Line[], size: number, room: number, numbered: b
   const hasMarks = numbered || lines.some(({ style }) => style === 'right' || style === 'wrong');
   const x = size * (PADDING.across + (hasMarks ? MARK.room : 0));
   const margins = x + size * PADDING.across;
+  // Longer working lines up on the left, as it would in a notebook.
+  const isCentred = lines.length <= 2 && !hasMarks;
   let bottom = -size * LINE_GAP;
   const placed = lines.map((line) => {
     const text = layoutText(line.markup, {
@@ -60,16 +62,18 @@ export function setColumn(lines: Line[], size: number, room: number, numbered: b
       weight: line.style === 'result' ? 'bold' : 'regular',
       colour: INKS[line.style],
       boldColour: line.style === 'show' ? PALETTE.teal : undefined,
-      align: lines.length === 1 && !hasMarks ? 'centre' : 'left',
+      align: isCentred ? 'centre' : 'left',
     });
     const padding = size * (line.style === 'result' ? PADDING.boxed : PADDING.down);
     const y = bottom + size * LINE_GAP + padding;
     bottom = y + text.height + padding;
     return { ...line, text, box: { x, y, width: text.width, height: text.height } };
   });
+  const widest = Math.max(...placed.map(({ box }) => box.width));
+  if (isCentred) for (const { box } of placed) box.x += (widest - box.width) / 2;
   return {
     size,
-    width: margins + Math.max(...placed.map(({ box }) => box.width)),
+    width: margins + widest,
     height: bottom,
     wraps: placed.reduce((sum, { text, markup }) => sum + text.lineCount - rowsIn(markup), 0),
     numbered,
@@ -139,8 +143,8 @@ export function paintColumn(
         fillBox(ctx, inset(plate, 2.5), size * 0.45 - 2.5, PALETTE.sunTint);
       } else if (lines.length > 1) {
         const band = { ...inset(box, 0, -size * PADDING.down), x: 0, width: column.width };
-        const tint = style === 'right' ? PALETTE.grassTint : look.ground;
-        faded(ctx, current * 0.8, () => fillBox(ctx, band, size * 0.4, tint));
+        const tint = style === 'right' ? PALETTE.grass : look.soft;
+        faded(ctx, current * 0.2, () => fillBox(ctx, band, size * 0.4, tint));
       }
       line.text.draw(ctx, box.x, box.y);
       if (style === 'wrong')

@@ -36,7 +36,7 @@ const cache = new VideoStore({ dataDir: fileURLToPath(new URL('../../.cache', im
 
 async function renderedId() {
   const id = videoIdOf(SHORT_LESSON);
-  if ((await cache.find(id))?.files.length !== VIDEO_QUALITIES.length) {
+  if (cache.missing(id, VIDEO_QUALITIES).length > 0) {
     await renderApart(cache, { id, script: SHORT_LESSON, qualities: VIDEO_QUALITIES });
   }
   return id;

@@ -38,15 +38,15 @@ describe('a rendered lesson', () => {
     expect(sources.map(({ quality }) => quality)).toEqual([240, 480, 720]);
     expect(timeline.scenes.map(({ id }) => id)).toEqual(['clock', 'sum']);
 
-    const response = await signedOut.fetch(sources[1].path, { headers: { range: 'bytes=4-7' } });
+    const response = await signedOut.fetch(sources[1]!.path, { headers: { range: 'bytes=4-7' } });
     expect(response.status).toBe(206);
     expect(response.headers.get('content-type')).toBe('video/mp4');
-    expect(response.headers.get('content-range')).toBe(`bytes 4-7/${sources[1].bytes}`);
+    expect(response.headers.get('content-range')).toBe(`bytes 4-7/${sources[1]!.bytes}`);
     expect(await response.text()).toBe('ftyp');
   });
 
   test('has links that cannot be altered, and that expire', async () => {
-    const [{ path }] = (await whenReady(student, ready.id)).sources;
+    const { path } = (await whenReady(student, ready.id)).sources[0]!;
     const statusOf = async (link: string) =>
       (await signedOut.fetch(link, { method: 'HEAD' })).status;
     expect(await statusOf(path.replace('240.mp4', '720.mp4'))).toBe(404);
@@ -131,7 +131,7 @@ describe('a lesson with no video', () => {
     await expect.poll(() => videoOf(first), RENDER_WAIT).toBeDefined();
     expect(await videoOf(second)).toBeUndefined();
 
-    const watched = { positionSec: 0, watched: [[0, 300] as [number, number]] };
+    const watched = { positionSec: 0, durationSec: 300, watched: [[0, 300] as [number, number]] };
     await child.sync({ kind: 'lessonProgress', lessonId: first.id, ...watched });
     await expect.poll(() => videoOf(second), RENDER_WAIT).toBeDefined();
     expect(await videoOf(third)).toBeUndefined();

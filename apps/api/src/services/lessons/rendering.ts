@@ -45,8 +45,7 @@ async function render(
   const signal = AbortSignal.any([closing, current.stop.signal]);
   renders.set(id, current);
   try {
-    const made = (await runtime.videos.find(id))?.files.map(({ quality }) => quality) ?? [];
-    if (qualities.every((quality) => made.includes(quality))) return;
+    if (runtime.videos.missing(id, qualities).length === 0) return;
     const script = await scriptOf(runtime, id);
     if (!script && background) return;
     const { renderApart } = await runtime.load.video();
