@@ -78,3 +78,4 @@ export { default as warning } from 'lucide-react-native/icons/triangle-alert';
 export { default as wifi } from 'lucide-react-native/icons/wifi';
 export { default as wrong } from 'lucide-react-native/icons/circle-x';
 export { default as zoom } from 'lucide-react-native/icons/zoom-in';
+export { default as zoomOut } from 'lucide-react-native/icons/zoom-out';

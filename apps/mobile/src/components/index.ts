@@ -8,6 +8,7 @@ export { Card, Section } from './Card';
 export { Chip, Tag } from './Chip';
 export { CrashBoundary } from './CrashBoundary';
 export { Dialog } from './Dialog';
+export { DiscardGuard } from './DiscardGuard';
 export { DateField } from './fields/DateField';
 export { Field } from './fields/Field';
 export { SelectField } from './fields/SelectField';

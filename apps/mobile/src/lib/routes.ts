@@ -26,6 +26,7 @@ export type StudentRoutes = {
   Exam: { attemptId: string };
   MockResult: { attemptId: string };
   Analytics: undefined;
+  ExamPlan: undefined;
   Search: undefined;
   Downloads: undefined;
 };
@@ -43,3 +44,13 @@ export type SignInRoutes = { Welcome: undefined; Code: { email: string } };
 
 /** A signed-in family, before a child is chosen. */
 export type FamilyRoutes = { Role: undefined; Profiles: undefined; ProfileSetup: undefined };
+
+export type TeacherRoutes = {
+  Queue: undefined;
+  Script: { attemptId: string };
+};
+
+export type TeacherScreenProps<Name extends keyof TeacherRoutes> = NativeStackScreenProps<
+  TeacherRoutes,
+  Name
+>;

@@ -4,12 +4,14 @@ import { EditorNavigator } from './EditorNavigator';
 import { FamilyNavigator } from './FamilyNavigator';
 import { SignInNavigator } from './SignInNavigator';
 import { StudentNavigator } from './StudentNavigator';
+import { TeacherNavigator } from './TeacherNavigator';
 
 export function RootNavigator(): ReactNode {
   const account = useSession((session) => session.account);
   const profile = useSession(activeProfileOf);
   if (!account) return <SignInNavigator />;
   if (account.role === 'editor') return <EditorNavigator />;
+  if (account.role === 'teacher') return <TeacherNavigator />;
   // The key keeps one child's screens and their state from another.
   return profile ? <StudentNavigator key={profile.id} /> : <FamilyNavigator />;
 }

@@ -28,6 +28,7 @@ const PATHS: LinkingOptions<StudentRoutes>['config'] = {
     Exam: 'exams/:attemptId',
     MockResult: 'results/:attemptId',
     Analytics: 'analytics',
+    ExamPlan: 'exam-plan',
     Search: 'search',
     Downloads: 'downloads',
   },

@@ -4,9 +4,18 @@ import type { StudentRoutes, StudentScreenProps, StudentTabs } from '@/lib/route
 import { PracticeScreen } from '@/screens/student/PracticeScreen';
 import { PracticeTestScreen } from '@/screens/student/PracticeTestScreen';
 import { QuickCheckScreen } from '@/screens/student/QuickCheckScreen';
+import { AnalyticsScreen } from '@/screens/student/AnalyticsScreen';
+import { ChapterScreen } from '@/screens/student/ChapterScreen';
+import { ExamPlanScreen } from '@/screens/student/ExamPlanScreen';
+import { HomeScreen } from '@/screens/student/HomeScreen';
+import { SearchScreen } from '@/screens/student/SearchScreen';
+import { SubjectScreen } from '@/screens/student/SubjectScreen';
+import { SubjectsScreen } from '@/screens/student/SubjectsScreen';
 
 export const TABS: { [Name in keyof StudentTabs]?: ComponentType } = {
   // In the order of the tab bar.
+  Home: HomeScreen,
+  Subjects: SubjectsScreen,
 };
 
 export const SCREENS: { [Name in keyof StudentRoutes]?: ComponentType<StudentScreenProps<Name>> } =
@@ -16,4 +25,9 @@ export const SCREENS: { [Name in keyof StudentRoutes]?: ComponentType<StudentScr
     PracticeTest: PracticeTestScreen,
     QuickCheck: QuickCheckScreen,
     Notebook,
+    Analytics: AnalyticsScreen,
+    Chapter: ChapterScreen,
+    ExamPlan: ExamPlanScreen,
+    Search: SearchScreen,
+    Subject: SubjectScreen,
   };

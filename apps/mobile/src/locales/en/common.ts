@@ -10,5 +10,5 @@ export const common = {
   unreachable: 'We couldn’t reach the server. Check your connection and try again.',
   comingSoon: 'Lessons for this class are coming soon',
   minutes: '{{count}} min',
-  percent: '{{value}}%',
+  percent: '{{value, number}}%',
 } as const;

@@ -1,8 +1,13 @@
 // One file an area. Its name begins its keys, as in `t('common.back')`.
-export { common } from './common';
-export { kit } from './kit';
 export { accounts } from './accounts';
+export { analytics } from './analytics';
+export { common } from './common';
 export { editor } from './editor';
+export { examPlan } from './exam-plan';
+export { grading } from './grading';
+export { home } from './home';
+export { kit } from './kit';
+export { practice } from './practice';
 export { profiles } from './profiles';
 export { questions } from './questions';
-export { practice } from './practice';
+export { subjects } from './subjects';

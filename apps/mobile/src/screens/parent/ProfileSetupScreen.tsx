@@ -5,9 +5,8 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { Button, Failure, Screen } from '@/components';
+import { Button, DiscardGuard, Failure, Screen } from '@/components';
 import { SignOutButton } from '@/features/accounts/SignOutButton';
-import { DiscardGuard } from '@/features/profiles/DiscardGuard';
 import { addProfile, profileFormSchema, type ProfileForm } from '@/features/profiles/profile-form';
 import { ProfileFields } from '@/features/profiles/ProfileFields';
 import { useProfiles } from '@/features/profiles/use-profiles';
@@ -52,7 +51,11 @@ export function ProfileSetupScreen(): ReactNode {
       scrollRef={scroll}
     >
       <ProfileFields control={control} nameLabel={t(`profiles.setup.${who}.name`)} />
-      {profiles.length === 0 ? <SignOutButton /> : <DiscardGuard isDirty={formState.isDirty} />}
+      {profiles.length === 0 ? (
+        <SignOutButton />
+      ) : (
+        <DiscardGuard message={t('profiles.setup.discardMessage')} isDirty={formState.isDirty} />
+      )}
     </Screen>
   );
 }

@@ -1,10 +1,16 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '@/components';
+import { Dialog } from './Dialog';
 
-/** Asks before Back throws away a half-filled profile. */
-export function DiscardGuard({ isDirty }: { isDirty: boolean }): ReactNode {
+/** Asks before Back throws away a half-filled form. `message` says what would be lost. */
+export function DiscardGuard({
+  isDirty,
+  message,
+}: {
+  isDirty: boolean;
+  message: string;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
@@ -13,14 +19,14 @@ export function DiscardGuard({ isDirty }: { isDirty: boolean }): ReactNode {
   return (
     <Dialog
       visible
-      title={t('profiles.setup.discardTitle')}
-      message={t('profiles.setup.discardMessage')}
+      title={t('kit.discardTitle')}
+      message={message}
       confirm={{
-        label: t('profiles.setup.discard'),
+        label: t('kit.discard'),
         kind: 'danger',
         onPress: () => navigation.dispatch(leaving),
       }}
-      dismissLabel={t('profiles.setup.keepEditing')}
+      dismissLabel={t('kit.keepEditing')}
       onDismiss={() => setLeaving(undefined)}
     />
   );

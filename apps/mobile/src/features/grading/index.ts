@@ -1,0 +1,3 @@
+export { Queue } from './Queue';
+export { ScriptMarking } from './ScriptMarking';
+export { useScript } from './use-script';

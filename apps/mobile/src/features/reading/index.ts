@@ -1,0 +1,2 @@
+export { ReadingClock } from './ReadingClock';
+export { useReadingTimer } from './use-reading-timer';
