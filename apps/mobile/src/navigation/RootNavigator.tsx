@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StudyGate } from '@/features/study';
 import { activeProfileOf, useSession } from '@/stores/session';
 import { EditorNavigator } from './EditorNavigator';
 import { FamilyNavigator } from './FamilyNavigator';
@@ -12,6 +13,11 @@ export function RootNavigator(): ReactNode {
   if (!account) return <SignInNavigator />;
   if (account.role === 'editor') return <EditorNavigator />;
   if (account.role === 'teacher') return <TeacherNavigator />;
-  // The key keeps one child's screens and their state from another.
-  return profile ? <StudentNavigator key={profile.id} /> : <FamilyNavigator />;
+  if (!profile) return <FamilyNavigator />;
+  return (
+    // The key keeps one child's screens and their state from another.
+    <StudyGate key={profile.id}>
+      <StudentNavigator />
+    </StudyGate>
+  );
 }
