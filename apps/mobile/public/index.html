@@ -27,7 +27,7 @@
         display: flex;
       }
       #root:empty {
-        background: #4ec3e0 url('/app/icon-192.png') center / 128px no-repeat;
+        background: #7fd4e8 url('/app/icon-192.png') center / 128px no-repeat;
       }
       /* A picker's own control is unseen, so its frame shows the keyboard's focus. */
       div:has(> select:focus-visible, > input[type='date']:focus-visible) {

@@ -59,11 +59,13 @@ interface TagProps {
 export function Tag({ label, tone = 'info', icon }: TagProps): ReactNode {
   const { ground, text } = tones[tone];
   return (
-    <View style={[styles.tag, { backgroundColor: ground }]}>
-      {icon && <Icon name={icon} color={text} size={typography.caption.fontSize} />}
-      <Text variant="label" color={text} style={styles.label}>
-        {label}
-      </Text>
+    <View style={styles.snug}>
+      <View style={[styles.tag, { backgroundColor: ground }]}>
+        {icon && <Icon name={icon} color={text} size={typography.caption.fontSize} />}
+        <Text variant="label" color={text} style={styles.label}>
+          {label}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -89,9 +91,10 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: color.ink, borderColor: color.ink },
   dashed: { backgroundColor: color.clear, borderStyle: 'dashed', borderColor: color.outline },
   label: { flexShrink: 1 },
+  // As wide as its words in a column, yet centred in a row.
+  snug: { flexDirection: 'row', maxWidth: '100%' },
   tag: {
     ...pill,
-    alignSelf: 'flex-start',
     gap: space.xs,
     paddingHorizontal: space.sm + space.xxs,
     paddingVertical: space.xs,

@@ -32,7 +32,6 @@ export { default as hourglass } from 'lucide-react-native/icons/hourglass';
 export { default as image } from 'lucide-react-native/icons/image';
 export { default as info } from 'lucide-react-native/icons/info';
 export { default as landmark } from 'lucide-react-native/icons/landmark';
-export { default as languages } from 'lucide-react-native/icons/languages';
 export { default as laptop } from 'lucide-react-native/icons/laptop';
 export { default as leaf } from 'lucide-react-native/icons/leaf';
 export { default as letters } from 'lucide-react-native/icons/book-a';

@@ -54,7 +54,7 @@ const POSES = {
     tilt: 6,
     prop: (
       <Path
-        d="M152 30h11l-11 13h11M170 20h16l-16 18h16"
+        d="M142 22h10l-10 12h10M160 8h16l-16 18h16"
         {...stroke}
         stroke={paint.plum}
         strokeWidth={4}
@@ -96,7 +96,7 @@ function Eye({ x, eyes }: { x: number; eyes: Pose['eyes'] }): ReactNode {
 function Wing({ raised }: { raised: number }): ReactNode {
   return (
     <Path
-      transform={`translate(49 118) rotate(${raised})`}
+      transform={`translate(49 121) rotate(${raised})`}
       d="M0-4C-19 0-21 32-2 52 15 38 19 2 0-4Z"
       fill={paint.featherDark}
     />
@@ -127,8 +127,8 @@ export function Mascot({ mood = 'happy', size = 120 }: { mood?: Mood; size?: num
             fill={paint.feather}
           />
           <Ellipse cx={100} cy={154} rx={36} ry={26} fill={paint.featherLight} />
-          <Path d="M41.5 98Q100 134 158.5 98l1 8Q100 144 40.5 106Z" fill={paint.rose} />
-          <Path d="M41.7 96Q100 128 158.3 96l.3 3Q100 135 41.4 99Z" fill={paint.ink} />
+          <Path d="M40.9 106Q100 132 159.1 106l.9 7Q100 140 40 113Z" fill={paint.rose} />
+          <Path d="M41.1 104Q100 128 158.9 104l.3 3Q100 133 40.8 107Z" fill={paint.forest} />
           <Wing raised={wings[0]} />
           <G transform="translate(200 0) scale(-1 1)">
             <Wing raised={wings[1]} />

@@ -3,9 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { color, radius } from '@/theme';
 import { paint } from '@/theme/art';
 import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+
+const DEVANAGARI_A = 'अ';
 
 interface Art {
-  icon: IconName;
+  icon: IconName | typeof DEVANAGARI_A;
   ground: string;
 }
 
@@ -22,7 +25,7 @@ const ART: [RegExp, Art][] = [
   [/geography|social/, { icon: 'globe', ground: paint.skyLight }],
   [/science/, { icon: 'microscope', ground: paint.grass }],
   [/english|litera/, { icon: 'letters', ground: paint.rose }],
-  [/hindi|marathi|sanskrit/, { icon: 'languages', ground: paint.peach }],
+  [/hindi|marathi|sanskrit/, { icon: DEVANAGARI_A, ground: paint.peach }],
   [/economics/, { icon: 'chart', ground: paint.featherLight }],
   [/account|book-keeping/, { icon: 'rupee', ground: paint.skyLight }],
   [/business|commerc/, { icon: 'briefcase', ground: paint.peach }],
@@ -55,7 +58,17 @@ export function SubjectArt({
     >
       <View style={styles.glow} />
       <View style={styles.tilted}>
-        <Icon name={icon} size={size * 0.54} />
+        {icon === DEVANAGARI_A ? (
+          <Text
+            aria-hidden
+            allowFontScaling={false}
+            style={{ fontSize: size * 0.54, lineHeight: size * 0.8 }}
+          >
+            {icon}
+          </Text>
+        ) : (
+          <Icon name={icon} size={size * 0.54} />
+        )}
       </View>
     </View>
   );

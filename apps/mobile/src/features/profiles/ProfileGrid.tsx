@@ -21,7 +21,7 @@ export function ProfileGrid({ onAdd }: { onAdd: () => void }): ReactNode {
           <View style={[styles.disc, styles.ringed]}>
             <Avatar animal={avatar} size={FACE} />
           </View>
-          <Text variant="heading" color={color.white} center numberOfLines={2} style={styles.name}>
+          <Text variant="heading" color={color.white} center numberOfLines={1} style={styles.name}>
             {name}
           </Text>
           <Text variant="caption" color={color.mist} center>
