@@ -10,7 +10,10 @@ const Stack = createNativeStackNavigator<SignInRoutes>();
 export function SignInNavigator(): ReactNode {
   return (
     <Navigation<SignInRoutes>
-      paths={{ initialRouteName: 'Welcome', screens: { Welcome: 'welcome', Code: 'sign-in/:email/code' } }}
+      paths={{
+        initialRouteName: 'Welcome',
+        screens: { Welcome: 'welcome', Code: 'sign-in/:email/code' },
+      }}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Welcome" component={WelcomeScreen} />

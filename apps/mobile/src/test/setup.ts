@@ -23,6 +23,11 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-secure-store', () => {
   const storage = jest.requireMock('@react-native-async-storage/async-storage');
