@@ -51,7 +51,7 @@ describe('a rendered lesson', () => {
       (await signedOut.fetch(link, { method: 'HEAD' })).status;
     expect(await statusOf(path.replace('240.mp4', '720.mp4'))).toBe(404);
     expect(await statusOf(path.replace('expires=', 'expires=9'))).toBe(404);
-    expect(await statusOf(path.split('?')[0])).toBe(404);
+    expect(await statusOf(path.replace(/\?.*/, ''))).toBe(404);
     await clock.advance(HOUR_MS - MINUTE_MS);
     expect(await statusOf(path)).toBe(200);
     await clock.advance(HOUR_MS + MINUTE_MS);

@@ -13,6 +13,8 @@ interface Render {
   fraction: number;
   background: boolean;
   stop: AbortController;
+  /** Settles when it ends, however it ends. */
+  ended?: Promise<unknown>;
 }
 
 const LOWEST = VIDEO_QUALITIES.slice(0, 1);
@@ -29,40 +31,39 @@ const BACKLOG = {
 const running = perRuntime('running renders', () => new Map<string, Render>());
 const failures = perRuntime('failed renders', () => new Map<string, Instant>());
 
-async function render(
-  runtime: Runtime,
-  { id, qualities }: RenderData,
-  background: boolean,
-  closing: AbortSignal,
-): Promise<void> {
-  const renders = running(runtime);
-  const other = renders.get(id);
-  if (other && (background || !other.background)) return;
-  // A child is waiting now, and a process's low priority cannot be raised again.
-  other?.stop.abort();
-
-  const current: Render = { fraction: 0, background, stop: new AbortController() };
-  const signal = AbortSignal.any([closing, current.stop.signal]);
-  renders.set(id, current);
+async function carryOut(runtime: Runtime, { id, qualities }: RenderData, current: Render, closing: AbortSignal): Promise<void> {
+  const { background, stop } = current;
+  const signal = AbortSignal.any([closing, stop.signal]);
+  const onProgress = (fraction: number): void => void (current.fraction = fraction);
   try {
-    if (runtime.videos.missing(id, qualities).length === 0) return;
     const script = await scriptOf(runtime, id);
     if (!script && background) return;
     const { renderApart } = await runtime.load.video();
-    const onProgress = (fraction: number): void => void (current.fraction = fraction);
-    await renderApart(
-      runtime.videos,
-      { id, script, qualities },
-      { background, signal, onProgress },
-    );
+    await renderApart(runtime.videos, { id, script, qualities }, { background, signal, onProgress });
     await adoptVideo(runtime, id);
   } catch (error) {
     if (signal.aborted) return;
     if (!background) failures(runtime).set(id, runtime.clock.now());
     throw error;
   } finally {
-    if (renders.get(id) === current) renders.delete(id);
+    if (running(runtime).get(id) === current) running(runtime).delete(id);
   }
+}
+
+/** One render of a video runs at a time. */
+async function render(runtime: Runtime, data: RenderData, background: boolean, closing: AbortSignal): Promise<void> {
+  const renders = running(runtime);
+  while (background && renders.has(data.id)) await renders.get(data.id)?.ended;
+  const other = renders.get(data.id);
+  if (other?.background === false || runtime.videos.missing(data.id, data.qualities).length === 0) return;
+  // A child is waiting now, and a process's low priority cannot be raised again.
+  other?.stop.abort();
+
+  const current: Render = { fraction: 0, background, stop: new AbortController() };
+  renders.set(data.id, current);
+  const work = carryOut(runtime, data, current, closing);
+  current.ended = Promise.allSettled([work]);
+  await work;
 }
 
 // With the `short` policy, a job is dropped if one with the same key is already waiting.
