@@ -77,7 +77,7 @@ test('a voice command gets each sentence as its input, and has videos of its own
 
 test.each([
   ['no-such-voice', /VOICE_COMMAND did not speak.*not found/],
-  ['true', /wrote no WAV/],
+  ['cat > /dev/null', /wrote no WAV/],
 ])('the voice command "%s" fails with its cause, and leaves nothing', async (command, message) => {
   const store = await newStore(() => command);
   await expect(renderApart(store, { ...request, qualities: [240] })).rejects.toThrow(message);
