@@ -33,7 +33,12 @@ test('a script becomes a streamable MP4 whose sound and pictures keep to its tim
 
   const probe = execFileSync('ffprobe', ['-v', 'error', '-show_streams', '-of', 'json', path]);
   const [video, audio] = JSON.parse(String(probe)).streams;
-  expect(video).toMatchObject({ codec_name: 'h264', width: 426, height: 240, avg_frame_rate: '15/1' });
+  expect(video).toMatchObject({
+    codec_name: 'h264',
+    width: 426,
+    height: 240,
+    avg_frame_rate: '15/1',
+  });
   expect(Number(video.duration)).toBeCloseTo(timeline.durationSec, 0);
   expect(Number(audio.duration)).toBeCloseTo(timeline.durationSec, 0);
   expect(estimateDuration(SHORT_LESSON) / timeline.durationSec).toBeCloseTo(1, 0);

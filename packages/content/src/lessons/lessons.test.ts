@@ -37,8 +37,12 @@ describe('the schema', () => {
 
 describe('checkLesson', () => {
   test('passes a figure with a few lines, and a board full of lines', () => {
-    const full = { steps: lines(8, 'A line of about sixty characters, which is the most that fits') };
-    expect(checkLesson(lesson({ figure, steps: lines(4, '$6 \\times 5 = 30$') }, full))).toEqual([]);
+    const full = {
+      steps: lines(8, 'A line of about sixty characters, which is the most that fits'),
+    };
+    expect(checkLesson(lesson({ figure, steps: lines(4, '$6 \\times 5 = 30$') }, full))).toEqual(
+      [],
+    );
   });
 
   const step = (fields: object) => ({ figure, steps: [{ say: 'Look.', ...fields }] });

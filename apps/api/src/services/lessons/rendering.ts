@@ -31,7 +31,12 @@ const BACKLOG = {
 const running = perRuntime('running renders', () => new Map<string, Render>());
 const failures = perRuntime('failed renders', () => new Map<string, Instant>());
 
-async function carryOut(runtime: Runtime, { id, qualities }: RenderData, current: Render, closing: AbortSignal): Promise<void> {
+async function carryOut(
+  runtime: Runtime,
+  { id, qualities }: RenderData,
+  current: Render,
+  closing: AbortSignal,
+): Promise<void> {
   const { background, stop } = current;
   const signal = AbortSignal.any([closing, stop.signal]);
   const onProgress = (fraction: number): void => void (current.fraction = fraction);
@@ -39,7 +44,11 @@ async function carryOut(runtime: Runtime, { id, qualities }: RenderData, current
     const script = await scriptOf(runtime, id);
     if (!script && background) return;
     const { renderApart } = await runtime.load.video();
-    await renderApart(runtime.videos, { id, script, qualities }, { background, signal, onProgress });
+    await renderApart(
+      runtime.videos,
+      { id, script, qualities },
+      { background, signal, onProgress },
+    );
     await adoptVideo(runtime, id);
   } catch (error) {
     if (signal.aborted) return;
@@ -51,11 +60,17 @@ async function carryOut(runtime: Runtime, { id, qualities }: RenderData, current
 }
 
 /** One render of a video runs at a time. */
-async function render(runtime: Runtime, data: RenderData, background: boolean, closing: AbortSignal): Promise<void> {
+async function render(
+  runtime: Runtime,
+  data: RenderData,
+  background: boolean,
+  closing: AbortSignal,
+): Promise<void> {
   const renders = running(runtime);
   while (background && renders.has(data.id)) await renders.get(data.id)?.ended;
   const other = renders.get(data.id);
-  if (other?.background === false || runtime.videos.missing(data.id, data.qualities).length === 0) return;
+  if (other?.background === false || runtime.videos.missing(data.id, data.qualities).length === 0)
+    return;
   // A child is waiting now, and a process's low priority cannot be raised again.
   other?.stop.abort();
 
