@@ -1,4 +1,4 @@
-import LEXICON from '../speech/lexicon.json';
+import LEXICON from '../speech/lexicon.json' with { type: 'json' };
 
 // Raise it when a change to the painting, the pacing or the speech should remake cached videos.
 const REVISION = 1;

@@ -1,6 +1,6 @@
 import { speakChemistry } from './chemistry';
 import { speakLetters, speakSounds } from './letters';
-import LEXICON from './lexicon.json';
+import LEXICON from './lexicon.json' with { type: 'json' };
 import { speakMoney, speakNumbers } from './numbers';
 import { ordinary, speakPower, SUBSCRIPTS, SUPERSCRIPTS } from './scripts';
 import { SYMBOLS } from './symbols';
