@@ -1,7 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
 
-const { GOOGLE_IOS_CLIENT_ID, PORT, SERVER_URL, WEB_BASE_PATH } = process.env;
-
 const APP_ID = 'app.mitthu.study';
 const SKY = '#7FD4E8';
 const MASCOT = './assets/mascot.png';
@@ -19,8 +17,8 @@ const plugins: ExpoConfig['plugins'] = [
   ],
 ];
 
-if (GOOGLE_IOS_CLIENT_ID) {
-  const iosUrlScheme = GOOGLE_IOS_CLIENT_ID.split('.').reverse().join('.');
+if (process.env.GOOGLE_IOS_CLIENT_ID) {
+  const iosUrlScheme = process.env.GOOGLE_IOS_CLIENT_ID.split('.').reverse().join('.');
   plugins.push(['@react-native-google-signin/google-signin', { iosUrlScheme }]);
 }
 
@@ -40,8 +38,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins,
-  experiments: { baseUrl: WEB_BASE_PATH },
-  extra: { serverUrl: SERVER_URL, serverPort: PORT },
+  experiments: { baseUrl: process.env.WEB_BASE_PATH },
+  extra: { serverUrl: process.env.SERVER_URL, serverPort: process.env.PORT },
 };
 
 export default config;

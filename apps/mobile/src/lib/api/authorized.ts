@@ -1,7 +1,7 @@
 import { refreshSession, type Tokens } from '@study/shared';
 import type { AxiosRequestConfig } from 'axios';
 import { ApiError } from '../errors';
-import { readSavedTokens, saveTokens, tokenStore } from './tokens';
+import { saveTokens, tokenStore } from './tokens';
 import { exchange } from './transport';
 
 function isSignedOut(error: unknown): boolean {
@@ -14,8 +14,7 @@ async function replaceTokens(expected: Tokens, next: Tokens | null): Promise<voi
 }
 
 async function renew(stale: Tokens): Promise<void> {
-  // Another tab of the browser may have used up the refresh token that this one holds.
-  const { refreshToken } = (await readSavedTokens()) ?? stale;
+  const { refreshToken } = stale;
   const { method, path, response } = refreshSession;
   try {
     const answer = await exchange({ method, url: path, data: { refreshToken } });
