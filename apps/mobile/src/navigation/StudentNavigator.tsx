@@ -3,6 +3,7 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { CrashBoundary } from '@/components';
+import { PackKeeper } from '@/features/practice';
 import type { StudentRoutes, StudentTabs } from '@/lib/routes';
 import { Navigation, SCREEN_OPTIONS } from './Navigation';
 import { SCREENS, TABS } from './student-screens';
@@ -59,6 +60,7 @@ export function StudentNavigator(): ReactNode {
   const screens = Object.entries(SCREENS) as [keyof StudentRoutes, ComponentType][];
   return (
     <Navigation paths={PATHS}>
+      <PackKeeper />
       <Stack.Navigator screenLayout={guarded} screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {screens.map(([name, component]) => (
