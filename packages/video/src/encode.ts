@@ -74,7 +74,7 @@ export async function encode(encoding: Encoding): Promise<void> {
     -f rawvideo -pix_fmt rgba -s ${widthFor(quality)}x${quality} -framerate ${FRAMES_PER_SECOND} -i pipe:0`);
   const codecs = flags(`
     -vf ${filters.join(',')} -c:a copy
-    -c:v libx264 -preset veryfast -crf 26 -profile:v main -threads 2
+    -c:v libx264 -preset veryfast -crf 26 -profile:v main -bf 0 -threads 2
     -g ${KEYFRAME_EVERY_SEC * FRAMES_PER_SECOND}
     -colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1 -movflags +faststart`);
   await ffmpeg([...input, '-i', narration, ...codecs, output], { input: pictures() });

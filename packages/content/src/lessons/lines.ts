@@ -135,6 +135,7 @@ export function paintColumn(
   lines.forEach((line, index) => {
     const { shown = 0, current = 0, struck = 0 } = moments[index] ?? {};
     const { box, style } = line;
+    const isMarked = style === 'show' ? column.numbered : style !== 'result';
     faded(ctx, shown, () => {
       ctx.translate(0, (1 - shown) * size * 0.5);
       if (style === 'result') {
@@ -142,14 +143,15 @@ export function paintColumn(
         fillBox(ctx, plate, size * 0.45, PALETTE.sun);
         fillBox(ctx, inset(plate, 2.5), size * 0.45 - 2.5, PALETTE.sunTint);
       } else if (lines.length > 1) {
-        const band = { ...inset(box, 0, -size * PADDING.down), x: 0, width: column.width };
+        const band = inset(box, -size * PADDING.across, -size * PADDING.down);
+        if (isMarked) Object.assign(band, { x: 0, width: band.x + band.width });
         const tint = style === 'right' ? PALETTE.grass : look.soft;
         faded(ctx, current * 0.2, () => fillBox(ctx, band, size * 0.4, tint));
       }
       line.text.draw(ctx, box.x, box.y);
       if (style === 'wrong')
         faded(ctx, Math.min(0.8, struck * 4), () => paintStrike(ctx, line, size, struck));
-      if (style === 'result' || (style === 'show' && !column.numbered)) return;
+      if (!isMarked) return;
       const number = lines.slice(0, index + 1).filter((other) => other.style === 'show').length;
       ctx.translate(size * (PADDING.across + MARK.radius), box.y + box.height / 2);
       ctx.scale(size * MARK.radius, size * MARK.radius);

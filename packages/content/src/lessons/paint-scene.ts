@@ -37,7 +37,7 @@ function paintPill(ctx: Canvas2D, words: string, colour: string, room: number): 
 }
 
 function paintTimer(ctx: Canvas2D, timer: NonNullable<SceneMoment['timer']>, look: Look): void {
-  const x = paintPill(ctx, 'Your turn', look.strong, 26);
+  const x = paintPill(ctx, 'Think', look.strong, 26);
   fillDisc(ctx, x, HEADING_MIDDLE, 20, PALETTE.white);
   Object.assign(ctx, { strokeStyle: look.strong, lineWidth: 4, lineCap: 'round' });
   ctx.beginPath();
