@@ -164,7 +164,7 @@ CREATE TABLE "syllabus_nodes" (
 --> statement-breakpoint
 CREATE TABLE "video_assets" (
 	"id" text PRIMARY KEY NOT NULL,
-	"script" jsonb,
+	"script" json,
 	"timeline" jsonb
 );
 --> statement-breakpoint

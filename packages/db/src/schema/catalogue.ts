@@ -4,6 +4,7 @@ import {
   doublePrecision,
   index,
   integer,
+  json,
   jsonb,
   pgTable,
   text,
@@ -39,10 +40,10 @@ export const syllabusNodes = pgTable(
 
 /** One video, however many boards and classes show it. */
 export const videoAssets = pgTable('video_assets', {
-  /** A hash of its content. */
+  /** A hash of its content: for a script, `videoIdOf` in @study/video. */
   id: text().primaryKey(),
-  /** What the renderer makes it from. */
-  script: jsonb(),
+  /** What the renderer makes it from. Not jsonb, which would reorder a figure's points. */
+  script: json(),
   /** Null until the video exists. */
   timeline: jsonb().$type<VideoTimeline>(),
 });

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { createProfile, getSyllabus, HOUR_MS, MINUTE_MS, openLesson } from '@study/shared';
 import { SHORT_LESSON, stockVideo } from '@study/video/test';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { scriptOf } from '#services/lessons/scripts';
 import type { TestChild } from '#test/people';
 import { testServer } from '#test/server';
 import { startStandIn } from '#test/stand-in';
@@ -88,6 +89,12 @@ describe('a lesson with no video', () => {
     expect(await server.runtime.videos.find(lesson.videoAssetId)).toBeUndefined();
     expect((await signedOut.fetch(`/posters/${'0'.repeat(32)}`)).status).toBe(404);
     expect((await signedOut.fetch('/posters/..%2Fsecret')).status).toBe(404);
+  });
+
+  test("keeps its script's keys in order, as a figure's meaning may hang on it", async () => {
+    const lesson = await make.lesson(topic, { script: SHORT_LESSON });
+    const stored = await scriptOf(server.runtime, lesson.videoAssetId);
+    expect(JSON.stringify(stored)).toBe(JSON.stringify(SHORT_LESSON));
   });
 
   test('is rendered once for many requests, lowest quality first', async () => {
