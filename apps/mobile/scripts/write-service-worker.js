@@ -22,6 +22,8 @@ generateSW({
       options: pictures('posters', 600),
     },
   ],
+  // A new version replaces the kept copy but reloads no page, so it never interrupts a test.
+  skipWaiting: true,
   clientsClaim: true,
   inlineWorkboxRuntime: true,
   sourcemap: false,

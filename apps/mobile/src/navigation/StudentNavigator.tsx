@@ -44,7 +44,6 @@ function Tabs(): ReactNode {
     const component = TABS[name];
     return component ? [<Tab.Screen key={name} name={name} component={component} />] : [];
   });
-  if (tabs.length === 0) return null;
   return (
     <Tab.Navigator
       screenLayout={guarded}

@@ -50,7 +50,14 @@ export function Screen({
     </>
   );
   const overlap = SKY_OVERLAP[isLarge && !hero ? 'large' : 'small'];
-  const lead = world === 'child' ? <SkyBand overlap={overlap}>{opening}</SkyBand> : opening;
+  const lead =
+    world === 'child' ? (
+      <SkyBand overlap={overlap} hasClouds={isLarge}>
+        {opening}
+      </SkyBand>
+    ) : (
+      opening
+    );
 
   return (
     <KeyboardAvoidingView

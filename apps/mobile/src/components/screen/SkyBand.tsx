@@ -14,24 +14,30 @@ function Cloud({ width }: { width: number }): ReactNode {
   );
 }
 
-/** The child's sky. It runs on for `overlap` behind whatever comes next. */
-export function SkyBand({
-  overlap,
-  children,
-}: {
+interface Props {
   overlap: number;
+  /** Only a tall band has room for them. */
+  hasClouds: boolean;
   children: ReactNode;
-}): ReactNode {
+}
+
+/** The child's sky. It runs on for `overlap` behind whatever comes next. */
+export function SkyBand({ overlap, hasClouds, children }: Props): ReactNode {
   return (
     <View style={{ paddingBottom: overlap, marginBottom: -overlap }}>
       <View style={styles.overscroll} />
       <LinearGradient aria-hidden colors={[color.sky, color.skyLight]} style={styles.sky}>
-        <View style={styles.nearCloud}>
-          <Cloud width={132} />
-        </View>
-        <View style={styles.farCloud}>
-          <Cloud width={84} />
-        </View>
+        {hasClouds && (
+          <>
+            {' '}
+            <View style={styles.nearCloud}>
+              <Cloud width={132} />
+            </View>
+            <View style={styles.farCloud}>
+              <Cloud width={84} />
+            </View>
+          </>
+        )}
       </LinearGradient>
       {children}
     </View>
