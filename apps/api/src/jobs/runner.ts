@@ -7,6 +7,7 @@ import type { Runtime } from '#lib/runtime';
 
 // A job sent by this server wakes its workers at once. Polling finds retries and other servers' jobs.
 const POLL_SECONDS = 5;
+const CLOSING_MS = 3 * SECOND_MS;
 
 export class JobRunner implements Jobs {
   private readonly boss: PgBoss;
@@ -55,9 +56,11 @@ export class JobRunner implements Jobs {
   /** A job that is cut short is marked failed, and retried as its queue says. */
   async close(): Promise<void> {
     clearInterval(this.timer);
-    this.closing.abort();
     await this.sweeping;
-    await this.boss.stop({ graceful: false });
+    // pg-boss records a job's end without waiting, so the database must outlast the jobs in hand.
+    const stopped = this.boss.stop({ timeout: CLOSING_MS });
+    this.closing.abort();
+    await stopped;
   }
 
   private wake(name: string): void {
@@ -70,7 +73,9 @@ export class JobRunner implements Jobs {
       try {
         for (const { data } of jobs) await queue.work(this.runtime(), data, this.closing.signal);
       } catch (err) {
-        this.runtime().logger.error({ err }, `A job of "${name}" failed`);
+        if (!this.closing.signal.aborted) {
+          this.runtime().logger.error({ err }, `A job of "${name}" failed`);
+        }
         throw err;
       } finally {
         // Otherwise a worker would sleep between the jobs of a backlog.

@@ -51,7 +51,7 @@ async function carryOut(
     );
     await adoptVideo(runtime, id);
   } catch (error) {
-    if (signal.aborted) return;
+    if (stop.signal.aborted) return;
     if (!background) failures(runtime).set(id, runtime.clock.now());
     throw error;
   } finally {
