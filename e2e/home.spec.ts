@@ -20,7 +20,9 @@ async function minutesRead(child: TestChild) {
   );
 }
 
-test('acceptance 1: with nothing published, Home has no plan and Subjects says “coming soon”', async ({ page }) => {
+test('acceptance 1: with nothing published, Home has no plan and Subjects says “coming soon”', async ({
+  page,
+}) => {
   await signUp(page, 'student');
   await setUpProfile(page, { name: 'Ravi', board: 'ICSE', classLevel: '7' });
 
@@ -30,7 +32,11 @@ test('acceptance 1: with nothing published, Home has no plan and Subjects says �
   await expect(page.getByText('Lessons for this class are coming soon')).toBeVisible();
 });
 
-test('acceptance 10: the gauge has no number at 19 answers, and has one after the 20th', async ({ page, server, openApp }) => {
+test('acceptance 10: the gauge has no number at 19 answers, and has one after the 20th', async ({
+  page,
+  server,
+  openApp,
+}) => {
   const { topic } = await server.make.branch();
   const child = await server.make.student();
   await answerAll(child, await server.make.questions(topic, 19));
@@ -47,7 +53,11 @@ test('acceptance 10: the gauge has no number at 19 answers, and has one after th
   await expect(page.getByText('Not enough data')).toBeHidden();
 });
 
-test('the reading timer runs on across a reload, and a forgotten one stops itself', async ({ page, server, openApp }) => {
+test('the reading timer runs on across a reload, and a forgotten one stops itself', async ({
+  page,
+  server,
+  openApp,
+}) => {
   await server.clock.set(Date.parse('2031-03-04T09:00:00+05:30'));
   await oneLesson(server);
   await openApp(await server.make.student());

@@ -73,3 +73,13 @@ test('a mock’s lost marks fill the blocks and leave the recommendation alone',
   const lessons = watched(['light-1'], noonOn(TODAY));
   expect(planFor({ mocks, topics, lessons })?.test?.topic.id).toBe('light');
 });
+
+test('a lesson left half-way yesterday is offered again, and one left last week is not', () => {
+  const leftOn = (day: string) => ({
+    lessons: {
+      'light-1': { positionSec: 90, watched: [], completedAt: null, updatedAt: noonOn(day) },
+    },
+  });
+  expect(planFor(leftOn('2027-01-05'))?.video?.lesson.id).toBe('light-1');
+  expect(planFor(leftOn('2026-12-30'))?.video?.lesson.id).toBe('sums-1');
+});

@@ -1,5 +1,6 @@
 import {
   dayOf,
+  daysBetween,
   type Day,
   type Profile,
   type Progress,
@@ -74,6 +75,11 @@ export function dailyPlan(
   const recommended = recommendation ? [recommendation] : [];
   const studied = weakestFirst(studiedTopics(subjects, progress));
   const played = playedLessons(subjects, progress);
+  // A lesson put aside for longer than a night was probably left on purpose.
+  const leftHalfWay = played.filter(
+    ({ lesson, at }) =>
+      !isLessonComplete(lesson.id, progress) && daysBetween(dayOf(at), today) <= 1,
+  );
 
   const unwatchedIn = (places: PlacedTopic[]): PlacedLesson[] =>
     places.flatMap((place) => {
@@ -82,9 +88,9 @@ export function dailyPlan(
     });
   const lessons: PlacedLesson[] = [
     ...repairing('lesson').flatMap(({ lesson, ...place }) => (lesson ? { ...place, lesson } : [])),
-    ...unwatchedIn([...planned, ...recommended]),
-    ...played.filter(({ lesson }) => !isLessonComplete(lesson.id, progress)),
-    ...unwatchedIn([...studied, ...untouchedTopics(subjects, progress)]),
+    ...unwatchedIn(planned),
+    ...leftHalfWay,
+    ...unwatchedIn([...recommended, ...studied, ...untouchedTopics(subjects, progress)]),
     ...studied.flatMap((place) => place.topic.lessons.map((lesson) => ({ ...place, lesson }))),
   ];
   const tests: PlacedTopic[] = [

@@ -22,10 +22,12 @@ interface BarProps {
   share: number;
   tone: Tone;
   detail?: string;
+  /** At the end of the detail's line: what a tap on the bar does. */
+  action?: ReactNode;
 }
 
 /** The words carry every figure, so the bar itself is only a picture of them. */
-function Bar({ title, value, share, tone, detail }: BarProps): ReactNode {
+function Bar({ title, value, share, tone, detail, action }: BarProps): ReactNode {
   const shape = { height: HEIGHT, rx: HEIGHT / 2 };
   return (
     <Stack accessible gap="xs">
@@ -38,26 +40,26 @@ function Bar({ title, value, share, tone, detail }: BarProps): ReactNode {
         <Rect {...shape} width={`${percentOf(share)}%`} fill={tones[tone].fill} />
       </Svg>
       {detail ? (
-        <Text variant="caption" color={color.muted}>
-          {detail}
-        </Text>
+        <Stack row wrap gap="xs" justify="space-between">
+          <Text variant="caption" color={color.muted}>
+            {detail}
+          </Text>
+          {action}
+        </Stack>
       ) : null}
     </Stack>
   );
 }
 
 export function MasteryBar({
-  title,
   figures,
-}: {
-  title: string;
-  figures: MasteryFigures;
-}): ReactNode {
+  ...words
+}: Pick<BarProps, 'title' | 'action'> & { figures: MasteryFigures }): ReactNode {
   const { t } = useTranslation();
   const { mastery, answers: count, accuracy } = figures;
   return (
     <Bar
-      title={title}
+      {...words}
       value={t('common.percent', { value: percentOf(mastery) })}
       share={mastery}
       tone={masteryTone(mastery)}

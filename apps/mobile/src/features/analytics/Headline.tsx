@@ -46,8 +46,8 @@ export function BiggestGain({ gain, canStudy }: { gain: Gain; canStudy: boolean 
       <RowGroup>
         <Row
           {...PART_LOOKS[part]}
-          title={t(`analytics.gain.${part}`, { subject: subject.title })}
-          detail={t('analytics.gain.worth', { count: points })}
+          title={t(`analytics.gain.${part}`)}
+          detail={t('analytics.gain.worth', { subject: subject.title, count: points })}
           onPress={canStudy ? open : undefined}
         />
       </RowGroup>

@@ -21,7 +21,9 @@ export function SubjectMastery({
   const { subject } = score;
   const report = subjectReport(subject, progress);
   const prepared =
-    score.score === null ? t('analytics.notEnough') : t('analytics.gauge', { score: score.score });
+    score.score === null
+      ? t('analytics.notEnough')
+      : t('analytics.mastery.prepared', { score: score.score });
 
   return (
     <Card>

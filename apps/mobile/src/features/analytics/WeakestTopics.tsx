@@ -2,9 +2,9 @@ import type { TopicReport } from '@study/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, RowGroup, Section, Stack } from '@/components';
+import { Press, RowGroup, Section, Stack, Text } from '@/components';
 import { useStudentNavigation } from '@/lib/routes';
-import { space } from '@/theme';
+import { color, space } from '@/theme';
 import { MasteryBar } from './Bars';
 
 export function WeakestTopics({
@@ -18,25 +18,29 @@ export function WeakestTopics({
   const navigation = useStudentNavigation();
   if (topics.length === 0) return null;
 
+  const practise = (
+    <Text variant="section" color={color.teal}>
+      {t('analytics.weakest.practise')}
+    </Text>
+  );
   return (
     <Section title={t('analytics.weakest.title')}>
       <RowGroup>
-        {topics.map(({ topic, ...figures }) => (
-          <Stack key={topic.id} row style={styles.row}>
-            <Stack grow>
+        {topics.map(({ topic, ...figures }) =>
+          canStudy && topic.hasPractice ? (
+            <Press
+              key={topic.id}
+              style={styles.row}
+              onPress={() => navigation.navigate('Practice', { topicId: topic.id })}
+            >
+              <MasteryBar title={topic.title} figures={figures} action={practise} />
+            </Press>
+          ) : (
+            <Stack key={topic.id} style={styles.row}>
               <MasteryBar title={topic.title} figures={figures} />
             </Stack>
-            {canStudy && topic.hasPractice && (
-              <Button
-                small
-                kind="tint"
-                label={t('analytics.weakest.practise')}
-                aria-label={t('analytics.weakest.practiseTopic', { topic: topic.title })}
-                onPress={() => navigation.navigate('Practice', { topicId: topic.id })}
-              />
-            )}
-          </Stack>
-        ))}
+          ),
+        )}
       </RowGroup>
     </Section>
   );

@@ -21,7 +21,7 @@ export function BlockTile({ block }: { block: Block }): ReactNode {
       onPress={block.open}
       style={styles.tile}
     >
-      <IconTile icon={sitting ? 'stop' : icon} tone={tone} size={touch.early} />
+      <IconTile icon={sitting ? 'pause' : icon} tone={tone} size={touch.early} />
       <Text variant="heading">{title}</Text>
       {sitting ? <ReadingClock sitting={sitting} /> : <Stars share={block.share} />}
       <ProgressBar value={block.share} label={`${title}: ${block.minutes}`} tone={tone} />

@@ -2,7 +2,7 @@ import { preparedness } from '@study/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Icon, Stack, Tag, Text } from '@/components';
+import { Card, Icon, Stack, Tag, Text, useAudience } from '@/components';
 import { AnswersToGo, Gauge } from '@/features/analytics';
 import type { Study } from '@/features/study';
 import { useStudentNavigation } from '@/lib/routes';
@@ -13,13 +13,14 @@ const GAUGE_WIDTH = 128;
 export function GaugeCard({ study }: { study: Study }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStudentNavigation();
+  const isEarly = useAudience() === 'early';
   const readiness = preparedness(study.subjects, study.progress);
 
   return (
     <Card onPress={() => navigation.navigate('Analytics')} style={styles.card}>
       <Gauge readiness={readiness} width={GAUGE_WIDTH} />
       <Stack grow gap="xs">
-        <Text variant="button">{t('analytics.preparedness')}</Text>
+        <Text variant="button">{t(isEarly ? 'home.progressEarly' : 'analytics.preparedness')}</Text>
         <AnswersToGo readiness={readiness} />
         {readiness.score !== null && readiness.provisional && (
           <Tag label={t('analytics.provisional')} tone="warn" />

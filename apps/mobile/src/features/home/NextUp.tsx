@@ -9,6 +9,7 @@ import {
   ContinueCard,
   Mascot,
   Stack,
+  SubjectArt,
   subjectColor,
   Tag,
   Text,
@@ -18,6 +19,8 @@ import { percentOf } from '@/features/analytics';
 import { useStudentNavigation } from '@/lib/routes';
 import { color, radius, shadow, space } from '@/theme';
 
+const ART_SIZE = 88;
+
 interface Props {
   next: Recommendation;
   progress: Progress;
@@ -26,7 +29,8 @@ interface Props {
 function TestCard({ next: { subject, topic, reason }, progress }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useStudentNavigation();
-  const isEarly = useAudience() === 'early';
+  const audience = useAudience();
+  const isEarly = audience === 'early';
   const standing = progress.topics[topic.id];
   const why = standing
     ? t(`home.next.why.${isSecure(standing.mastery) ? 'secure' : 'weak'}`, {
@@ -42,15 +46,20 @@ function TestCard({ next: { subject, topic, reason }, progress }: Props): ReactN
           <Text variant="heading" numberOfLines={4}>
             {topic.title}
           </Text>
+          <Text variant="caption">{subject.title}</Text>
         </Stack>
-        <Mascot mood="thinking" size={96} />
+        {audience === 'middle' ? (
+          <Mascot mood="thinking" size={ART_SIZE} />
+        ) : (
+          <SubjectArt subjectKey={subject.key} size={ART_SIZE} />
+        )}
       </Stack>
       <Stack style={styles.words}>
         {!isEarly && (
           <Stack gap="xxs">
             {why && <Text>{why}</Text>}
             <Text variant="caption" color={color.muted}>
-              {t('home.next.testFacts', { subject: subject.title, ...PRACTICE_TEST })}
+              {t('home.next.testFacts', PRACTICE_TEST)}
             </Text>
           </Stack>
         )}

@@ -20,7 +20,7 @@ function SubjectCard({ subject, progress }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useStudentNavigation();
   const audience = useAudience();
-  const { title, chapters } = subject;
+  const { title } = subject;
   const completion = completionOf(subject, progress);
   const art = <SubjectArt subjectKey={subject.key} size={ART_SIZE[audience]} />;
 
@@ -37,7 +37,7 @@ function SubjectCard({ subject, progress }: Props): ReactNode {
           <Stack grow gap="xxs">
             <Text variant="button">{title}</Text>
             <Text variant="caption" color={color.muted}>
-              {t('subjects.chapters', { count: chapters.length })} · {lessonCount(t, completion)}
+              {lessonCount(t, completion)}
             </Text>
           </Stack>
           <CompletionRing title={title} completion={completion} />

@@ -1,5 +1,6 @@
 export const home = {
   greeting: 'Hi, {{name}}!',
+  hello: 'Hello!',
   empty: {
     title: 'No plan for today yet',
     message: 'Your daily plan will appear here as soon as lessons are published for your class.',
@@ -9,8 +10,9 @@ export const home = {
     weak: 'Recommended for you',
     new: 'Up next',
     revise: 'Keep it fresh',
+    extra: 'If you’d like a little more',
     test: 'Practice test',
-    testFacts: '{{subject}} · {{questions, number}} questions · {{minutes, number}} min',
+    testFacts: '{{questions, number}} questions in {{minutes, number}} minutes',
     startTest: 'Start the test',
     play: 'Let’s play!',
     why: {
@@ -20,8 +22,8 @@ export const home = {
     },
   },
   prompt: {
-    lesson: 'Let’s watch {{title}}!',
-    test: 'Let’s play {{title}}!',
+    lesson: 'Let’s watch: {{title}}',
+    test: 'Let’s play: {{title}}',
     finished: 'All done for today. Well done!',
     listen: 'Listen',
   },
@@ -44,6 +46,7 @@ export const home = {
     title: 'That’s today done, {{name}}!',
     message: 'You studied for {{minutes, number}} minutes. Rest now, and we’ll carry on tomorrow.',
   },
+  progressEarly: 'How it’s going',
   week: {
     title: 'Your last 7 days',
     studied_one: '{{count}} day of study',

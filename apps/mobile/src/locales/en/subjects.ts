@@ -10,8 +10,6 @@ export const subjects = {
   lessons_one: '{{completed, number}} of {{count}} lesson',
   lessons_other: '{{completed, number}} of {{count}} lessons',
   noLessons: 'No lessons yet',
-  chapters_one: '{{count}} chapter',
-  chapters_other: '{{count}} chapters',
   chapterList: 'Chapters',
   topicList: 'Topics',
   weight_one: 'About {{count}} mark',
@@ -19,7 +17,7 @@ export const subjects = {
   mastery: 'Mastery {{percent, number}}%',
   upNext: 'Up next',
   provisional:
-    'These chapters follow the usual curriculum for this class. We haven’t been able to check them against your board’s list, so compare them with your textbook.',
+    'These chapters follow the usual curriculum, not a list from your board. Check them against your textbook.',
   quickCheck: 'Take a quick check',
   quickCheckDetail: 'A few questions to find where to start',
   search: {

@@ -34,7 +34,7 @@ test('a weak topic shows its answers and accuracy, and leads to practice', async
   renderStudy(analytics, { syllabus, progress: afterAnswers(20, { days }) });
   expect(screen.getAllByText('20 answers · 75% right')).toHaveLength(2);
   expect(screen.getByLabelText(/: 25%$/)).toBeVisible();
-  await userEvent.press(screen.getByRole('button', { name: 'Practise Mirrors' }));
+  await userEvent.press(screen.getByText('Practise ›'));
   expect(screen.getByText(`Opened Practice ${mirrors.id}`)).toBeVisible();
 });
 
@@ -47,6 +47,6 @@ test('a parent reads another child’s page without changing who is studying', a
 
   await userEvent.press(screen.getByRole('radio', { name: 'Ravi' }));
   expect(await screen.findByLabelText('Preparedness 35 out of 100')).toBeVisible();
-  expect(screen.queryByText('Practise')).toBeNull();
+  expect(screen.queryByText('Practise ›')).toBeNull();
   expect(useSession.getState().profileId).toBe(asha.id);
 });

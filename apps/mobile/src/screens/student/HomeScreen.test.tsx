@@ -72,5 +72,5 @@ test('an exam too close for the topics left is said to be so', async () => {
 test('a child who cannot read yet hears what to do', async () => {
   renderStudy(<AudienceContext value="early">{home}</AudienceContext>, { syllabus });
   await userEvent.press(await screen.findByRole('button', { name: /^Listen/ }));
-  expect(Speech.speak).toHaveBeenCalledWith('Let’s watch Plane mirrors!', expect.anything());
+  expect(Speech.speak).toHaveBeenCalledWith('Let’s watch: Plane mirrors', expect.anything());
 });

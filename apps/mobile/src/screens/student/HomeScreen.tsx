@@ -1,7 +1,7 @@
 import { dailyPlan } from '@study/engine';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen, useAudience } from '@/components';
+import { EmptyState, Screen, Section, useAudience } from '@/components';
 import { ExamSummary } from '@/features/exam-plan';
 import {
   DayFinished,
@@ -18,6 +18,9 @@ import { useStudy } from '@/features/study';
 import { formatDay } from '@/lib/format';
 import { useToday } from '@/lib/use-today';
 
+/** A longer name would be cut short in the greeting's large type. */
+const GREETED_NAME_LENGTH = 11;
+
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const study = useStudy();
@@ -30,9 +33,11 @@ export function HomeScreen(): ReactNode {
   );
 
   const [name = profile.name] = profile.name.split(' ');
+  const date = formatDay(today, { weekday: 'long', day: 'numeric', month: 'long' });
+  const fits = name.length <= GREETED_NAME_LENGTH;
   const header = {
-    title: t('home.greeting', { name }),
-    subtitle: formatDay(today, { weekday: 'long', day: 'numeric', month: 'long' }),
+    title: fits ? t('home.greeting', { name }) : t('home.hello'),
+    subtitle: fits ? date : `${name}\n${date}`,
     actions: <ProfileButton />,
   };
 
@@ -45,6 +50,7 @@ export function HomeScreen(): ReactNode {
   }
 
   const [repair] = plan.repairs;
+  const next = plan.recommendation && <NextUp next={plan.recommendation} progress={progress} />;
   const hero = isEarly ? (
     <SpokenPrompt plan={plan} />
   ) : (
@@ -52,14 +58,14 @@ export function HomeScreen(): ReactNode {
   );
   return (
     <Screen {...header} hero={hero}>
-      {plan.finished && <DayFinished plan={plan} name={name} />}
-      {plan.recommendation && <NextUp next={plan.recommendation} progress={progress} />}
+      {plan.finished ? <DayFinished plan={plan} name={name} /> : next}
       <TodayPlan plan={plan} profile={profile} />
       <GaugeCard study={study} />
       {repair && <RepairCard repair={repair} />}
       {(!isEarly || plan.exam) && (
         <ExamSummary plan={plan.exam} examDate={profile.examDate} today={today} />
       )}
+      {plan.finished && next && <Section title={t('home.next.extra')}>{next}</Section>}
       {plan.test && <PracticeTiles study={study} />}
     </Screen>
   );
