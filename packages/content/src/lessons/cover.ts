@@ -15,6 +15,7 @@ export interface Cover {
 const TITLE_ROOM = { width: 300, height: 200 };
 const TITLE_SIZES = [46, 40, 35, 30, 26, 22];
 const PICTURE_CARD = { x: 362, y: 66, width: 246, height: 206 };
+const WORDY_KINDS = ['table', 'journal', 'ledger'];
 const POSTER_LOOKS = [LOOKS.idea, LOOKS.hook, LOOKS.try, LOOKS.recap, LOOKS.mistake];
 
 /** How well a scene's figure stands for the whole lesson. */
@@ -34,7 +35,7 @@ function bestFigure(script: LessonScript): FigureLayout | undefined {
       if (!figure) return [];
       const layout = layoutFigure(figure);
       const shape = layout.width / layout.height / (FRAME.width / FRAME.height);
-      const isWordy = 'table' in figure || 'ledger' in figure;
+      const isWordy = WORDY_KINDS.some((kind) => kind in figure);
       const filled = Math.sqrt(Math.min(shape, 1 / shape));
       return { layout, rank: APTNESS[scene.kind ?? 'example'] * filled * (isWordy ? 0.3 : 1) };
     }),
