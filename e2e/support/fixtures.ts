@@ -6,7 +6,7 @@ import {
   type TestChild,
   type TestUser,
 } from '@study/api/test';
-import { getAccount } from '@study/shared';
+import { openAppAs } from './open-app';
 
 export { expect } from '@playwright/test';
 export { TEST_CODE } from '@study/api/test';
@@ -34,17 +34,5 @@ export const test = base.extend<Fixtures, { routes: Awaited<ReturnType<typeof ne
   baseURL: ({ server }, use) => use(server.url),
 
   openApp: ({ page, server }, use) =>
-    use(async (who, { path = '', on = page } = {}) => {
-      const profileId = 'profile' in who ? who.profile.id : null;
-      const stored = {
-        session: { token: who.token(), refreshToken: who.refreshToken },
-        'device/session': { account: await who.call(getAccount), profileId },
-      };
-      // Any page of the server's will do for reaching its storage before the app starts.
-      await on.goto(`${server.url}/auth/options`);
-      await on.evaluate((entries) => {
-        for (const [key, value] of entries) localStorage.setItem(key, JSON.stringify(value));
-      }, Object.entries(stored));
-      await on.goto(`${server.url}/app/${path}`);
-    }),
+    use((who, { path, on = page } = {}) => openAppAs(who, server.url, on, path)),
 });
