@@ -112,7 +112,7 @@ export const practice = {
     watch: 'Watch {{title}}',
     test: 'Take a test on {{title}}',
     byTopic: 'By topic',
-    moved: 'Mastery {{before, number}}% → {{after, number}}%',
+    moved: 'Mastery {{before, number}}% to {{after, number}}%',
     answers: 'Your answers',
     question: 'Question {{number, number}}',
     verdicts: { correct: 'Right', wrong: 'Wrong', unreadable: 'Skipped' },

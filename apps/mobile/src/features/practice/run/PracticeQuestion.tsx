@@ -3,11 +3,15 @@ import type { Question } from '@study/shared';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import {
+  Platform,
+  useWindowDimensions,
+  type LayoutChangeEvent,
+  type ScrollView,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Screen, Stack, Tag, useAudience } from '@/components';
 import { Explanation, QuestionView, ReportMistake } from '@/features/questions';
-import { size } from '@/theme';
 import { Stars } from '../Stars';
 import { AnswerBar } from './AnswerBar';
 import { CoachCard } from './CoachCard';
@@ -15,9 +19,6 @@ import { FeedbackBar } from './FeedbackBar';
 import { HintCard } from './HintCard';
 import { ReasonLine } from './ReasonLine';
 import { ROUND, type Outcome, type Run } from './run';
-
-/** How much of the marked answer stays in view above the teaching. */
-const CONTEXT_ABOVE = 4 * size.button;
 
 interface Work {
   turn: number;
@@ -45,6 +46,7 @@ export function PracticeQuestion({ title, run, turn, picked, onNext }: Props): R
   const { t } = useTranslation();
   const isEarly = useAudience() === 'early';
   const animated = !useReducedMotion();
+  const { height } = useWindowDimensions();
   const scroll = useRef<ScrollView>(null);
   const [saved, setWork] = useState<Work>();
   const work: Work = saved?.turn === turn ? saved : { turn, response: '' };
@@ -65,9 +67,10 @@ export function PracticeQuestion({ title, run, turn, picked, onNext }: Props): R
     setWork({ ...work, outcome: run.answer(question, response, verdict === 'correct', hinted) });
   }
 
+  /** Scrolls only as far as it must, so that the question stays in view where it can. */
   function showTeaching({ nativeEvent }: LayoutChangeEvent): void {
     if (outcome?.correct && !outcome.moment) return;
-    scroll.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - CONTEXT_ABOVE), animated });
+    scroll.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - height / 2), animated });
   }
 
   const count = run.results.length;
@@ -79,7 +82,7 @@ export function PracticeQuestion({ title, run, turn, picked, onNext }: Props): R
       title={title}
       backIcon="close"
       scrollRef={scroll}
-      actions={!isEarly && count > 0 && tally}
+      actions={!isEarly && run.results.includes(true) && tally}
       hero={
         isEarly ? (
           <Stars count={rightSince(roundStart)} total={ROUND} />

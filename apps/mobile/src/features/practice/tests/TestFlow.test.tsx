@@ -43,12 +43,12 @@ test('a test ends with the score, how mastery moved, the next step and each answ
   await press('Finish anyway');
 
   expect(await screen.findByText('1/3')).toBeOnTheScreen();
-  expect(screen.getByText('Mastery 0% → 21%')).toBeOnTheScreen();
+  expect(screen.getByText('Mastery 0% to 21%')).toBeOnTheScreen();
   expect(screen.getByText('Watch Sharing rotis')).toBeOnTheScreen();
   expect(submissions(unsent())).toMatchObject([
     { answers: [{ response: '0' }, { response: '' }, { response: '1' }] },
   ]);
-  await press('Question 3');
+  await press('Question 3 · Wrong');
   expect(screen.getByText('Sharing makes less, not more.')).toBeOnTheScreen();
 });
 

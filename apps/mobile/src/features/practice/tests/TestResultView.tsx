@@ -17,6 +17,7 @@ import { useCourse } from '@/features/study';
 import { useStudentNavigation } from '@/lib/routes';
 import { size } from '@/theme';
 import { Fold } from '../Fold';
+import { wordsIn } from '../rich-words';
 import { Stars } from '../Stars';
 import { NextStep } from './NextStep';
 import type { TestResult } from './saved-test';
@@ -73,7 +74,6 @@ export function TestResultView({ result }: { result: TestResult }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStudentNavigation();
   const isEarly = useAudience() === 'early';
-  const { topics } = useCourse().index;
   const { answers } = result;
   const right = answers.filter(({ verdict }) => verdict === 'correct').length;
   return (
@@ -99,9 +99,8 @@ export function TestResultView({ result }: { result: TestResult }): ReactNode {
           <Fold
             key={question.id}
             {...VERDICT_LOOKS[verdict]}
-            title={t('practice.result.question', { number: index + 1 })}
-            detail={topics.get(question.topicId)?.topic.title}
-            value={t(`practice.result.verdicts.${verdict}`)}
+            title={wordsIn(question.stem)}
+            detail={`${t('practice.result.question', { number: index + 1 })} · ${t(`practice.result.verdicts.${verdict}`)}`}
           >
             <AnswerReview question={question} response={response} />
           </Fold>
