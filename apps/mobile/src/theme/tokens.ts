@@ -10,8 +10,6 @@ export const color = {
   nightRaised: '#2E3850',
   /** A pale wash over sky or a picture. */
   frost: 'rgba(255, 255, 255, 0.72)',
-  /** A faint wash over plum or night. */
-  veil: 'rgba(255, 255, 255, 0.16)',
   scrim: 'rgba(27, 34, 51, 0.56)',
   clear: 'transparent',
 } as const;
@@ -76,4 +74,4 @@ export const shadow = {
   raised: { boxShadow: '0 10px 30px rgba(42, 59, 92, 0.14)' },
 } as const;
 
-export const motion = { pressScale: 0.98, fadeMs: 140, fillMs: 450 } as const;
+export const motion = { pressScale: 0.98, fadeMs: 140 } as const;
