@@ -87,7 +87,7 @@ function findRoom(label: PlacedLabel, others: Placed[]): Box {
   for (const { turn, further } of DETOURS) {
     const gap = (label.gap ?? LABEL_GAP) + further;
     const box = labelBox({ ...label, side: heading(start + turn), gap }, label.layout);
-    const crossings = obstaclesOf({ ...label, box }, others, 1.5).length;
+    const crossings = obstaclesOf({ ...label, box, plate: undefined }, others, 1.5).length;
     if (crossings === 0) return box;
     if (crossings < best.crossings) best = { box, crossings };
   }

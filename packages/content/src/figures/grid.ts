@@ -4,7 +4,17 @@ import { numeral } from './fields';
 import { rectangle } from './paths';
 import { sheet } from './pieces';
 import { LEFT, RIGHT, sum, times, UP, type Box, type Point } from './plane';
-import { area, label, line, measure, part, stroke, TEXT, type LabelStyle, type Shapes } from './shapes';
+import {
+  area,
+  label,
+  line,
+  measure,
+  part,
+  stroke,
+  TEXT,
+  type LabelStyle,
+  type Shapes,
+} from './shapes';
 
 // The ruled grid under tables, journals and accounts.
 
@@ -50,7 +60,9 @@ function columnWidths(rows: Row[]): number[] {
   const needed = (cell: Cell = {}, limit: number): number =>
     measure(cell.text ?? '', styleOf(cell, limit)).width + 2 * PADDING[0] + (cell.indent ?? 0);
   for (let limit = 340; ; limit -= 30) {
-    const widths = times(count, (column) => Math.max(36, ...rows.map(({ cells }) => needed(cells[column], limit))));
+    const widths = times(count, (column) =>
+      Math.max(36, ...rows.map(({ cells }) => needed(cells[column], limit))),
+    );
     if (sum(widths) <= WIDEST || limit < 60) return widths;
   }
 }
@@ -69,21 +81,60 @@ function cellLabel(cell: Cell, box: Box): Shapes {
 /** The rules are always there; only the words are parts, so that a table can fill in as it is taught. */
 export function grid(rows: Row[], title?: string): { shapes: Shapes; box: Box; xs: number[] } {
   const widths = columnWidths(rows);
-  const heights = rows.map(({ cells }) =>
-    Math.max(...cells.map((cell, column) => measure(cell.text ?? '', styleOf(cell, (widths[column] ?? 0) + 0.1)).height)) + 2 * PADDING[1],
+  const heights = rows.map(
+    ({ cells }) =>
+      Math.max(
+        ...cells.map(
+          (cell, column) =>
+            measure(cell.text ?? '', styleOf(cell, (widths[column] ?? 0) + 0.1)).height,
+        ),
+      ) +
+      2 * PADDING[1],
   );
-  const edges = (lengths: number[]): number[] => times(lengths.length + 1, (index) => sum(lengths.slice(0, index)));
+  const edges = (lengths: number[]): number[] =>
+    times(lengths.length + 1, (index) => sum(lengths.slice(0, index)));
   const [xs, ys] = [edges(widths), edges(heights)];
   const box = sheet(sum(widths), sum(heights));
-  const bands = rows.map((row, index) => ({ ...row, band: { ...box, top: ys[index] ?? 0, bottom: ys[index + 1] ?? 0 } }));
+  const bands = rows.map((row, index) => ({
+    ...row,
+    band: { ...box, top: ys[index] ?? 0, bottom: ys[index + 1] ?? 0 },
+  }));
   const shapes = [
-    part('title', label(title, [box.right / 2, 0], { side: UP, gap: 4, weight: 'bold', maxWidth: Math.max(200, box.right - 70) })),
+    part(
+      'title',
+      label(title, [box.right / 2, 0], {
+        side: UP,
+        gap: 4,
+        weight: 'bold',
+        maxWidth: Math.max(200, box.right - 70),
+      }),
+    ),
     bands.map(({ band, tint }) => area(rectangle(band), { fill: tint ?? PALETTE.white })),
-    bands.map(({ band, joined }) => !joined && line([[0, band.top], [box.right, band.top]], RULE)),
-    xs.map((x) => line([[x, 0], [x, box.bottom]], RULE)),
+    bands.map(
+      ({ band, joined }) =>
+        !joined &&
+        line(
+          [
+            [0, band.top],
+            [box.right, band.top],
+          ],
+          RULE,
+        ),
+    ),
+    xs.map((x) =>
+      line(
+        [
+          [x, 0],
+          [x, box.bottom],
+        ],
+        RULE,
+      ),
+    ),
     stroke(rectangle(box, 2), { stroke: TONES.blue.line }),
     bands.map(({ band, cells }) =>
-      cells.map((cell, column) => cellLabel(cell, { ...band, left: xs[column] ?? 0, right: xs[column + 1] ?? 0 })),
+      cells.map((cell, column) =>
+        cellLabel(cell, { ...band, left: xs[column] ?? 0, right: xs[column + 1] ?? 0 }),
+      ),
     ),
   ];
   return { shapes, box, xs };

@@ -5,6 +5,7 @@ import { headLength, LINE_WIDTH, type Placed, type PlacedLabel, type PlacedPath 
 import { polygon, polyline, rectangle } from './paths';
 import {
   between,
+  boxAround,
   centreOf,
   direction,
   distance,
@@ -102,6 +103,8 @@ function paintShape(ctx: Canvas2D, shape: Placed, shown: number): void {
   }
   ctx.globalAlpha *= shown;
   ctx.scale(0.5 + shown / 2, 0.5 + shown / 2);
+  if (shape.half)
+    ctx.clip(new Path2D(rectangle(boxAround([-shape.size / 2, 0], shape.size, shape.size))));
   drawPicture(ctx, shape.name, -shape.size / 2, -shape.size / 2, shape.size);
 }
 

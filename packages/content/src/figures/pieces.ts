@@ -10,7 +10,10 @@ import { area, label, line, measure, picture, TEXT, type LabelStyle, type Shapes
 
 export function crossOut(at: Point, size: number): Shapes {
   return [1, -1].map((tilt) =>
-    line([move(at, [-1, -tilt], size / 2), move(at, [1, tilt], size / 2)], { stroke: TONES.red.line, width: 3.5 }),
+    line([move(at, [-1, -tilt], size / 2), move(at, [1, tilt], size / 2)], {
+      stroke: TONES.red.line,
+      width: 3.5,
+    }),
   );
 }
 
@@ -48,7 +51,9 @@ export function card(content: Node, maxWidth: number, wide = false): Card {
     draw(box, tone) {
       const [x, y] = move(centreOf(box), [before / 2, 0]);
       const top = y - wordsHeight / 2;
-      const pictureAt: Point = wide ? [box.left + PADDING[0] + PICTURE / 2, y] : [x, top + PICTURE / 2];
+      const pictureAt: Point = wide
+        ? [box.left + PADDING[0] + PICTURE / 2, y]
+        : [x, top + PICTURE / 2];
       return [
         tray(box, tone),
         content.picture && picture(content.picture, pictureAt, PICTURE),
@@ -63,7 +68,10 @@ export const boxFor = (at: Point, { width, height }: { width: number; height: nu
   boxAround(at, width, height);
 
 /** The size that holds any of them. */
-export function largest(items: { width: number; height: number }[]): { width: number; height: number } {
+export function largest(items: { width: number; height: number }[]): {
+  width: number;
+  height: number;
+} {
   return {
     width: Math.max(...items.map(({ width }) => width)),
     height: Math.max(...items.map(({ height }) => height)),
@@ -80,6 +88,11 @@ export function cellsOf(box: Box, columns: number, rows: number): Box[] {
   });
 }
 
-export const sheet = (width: number, height: number): Box => ({ left: 0, top: 0, right: width, bottom: height });
+export const sheet = (width: number, height: number): Box => ({
+  left: 0,
+  top: 0,
+  right: width,
+  bottom: height,
+});
 
 export const QUIET = { stroke: PALETTE.muted, width: 1.5 } as const;

@@ -38,7 +38,13 @@ interface Tagged {
 }
 export type PathShape = { type: 'path'; path: string } & PathStyle & Tagged;
 export type LabelShape = { type: 'label'; text: string; at: Point } & LabelStyle & Tagged;
-export type PictureShape = { type: 'picture'; name: string; at: Point; size: number } & Tagged;
+export type PictureShape = {
+  type: 'picture';
+  name: string;
+  at: Point;
+  size: number;
+  half?: boolean;
+} & Tagged;
 export type Shape = PathShape | LabelShape | PictureShape;
 
 /** Shapes in painting order, nested as is handy. Falsy entries are left out. */

@@ -19,7 +19,11 @@ function edges(names: string[], total: number, least: number): number[] {
 }
 
 export const areaModel = defineKind(
-  { width: side, height: side, area: z.preprocess((given) => [given].flat(2), list(text, 16)).optional() },
+  {
+    width: side,
+    height: side,
+    area: z.preprocess((given) => [given].flat(2), list(text, 16)).optional(),
+  },
   ({ width, height, area: areas = [] }) => {
     const count = width.length * height.length;
     if (areas.length > 0 && areas.length !== count) {
@@ -29,7 +33,12 @@ export const areaModel = defineKind(
     const xs = edges(width, 250, Math.min(widest + 16, 110));
     const ys = edges(height, 160, 46);
     const cells = height.flatMap((_, row) =>
-      width.map((_, column) => ({ left: xs[column] ?? 0, right: xs[column + 1] ?? 0, top: ys[row] ?? 0, bottom: ys[row + 1] ?? 0 })),
+      width.map((_, column) => ({
+        left: xs[column] ?? 0,
+        right: xs[column + 1] ?? 0,
+        top: ys[row] ?? 0,
+        bottom: ys[row + 1] ?? 0,
+      })),
     );
     const middles = cells.map(centreOf);
     return {
@@ -38,12 +47,37 @@ export const areaModel = defineKind(
         areas.length > 0 && `with area ${areas.join(', ')}`,
       ]),
       shapes: [
-        part('cells', numbered('cell', cells, (cell, index) =>
-          area(rectangle(cell), { ...tinted(toneOf(undefined, index)), stroke: toneOf('black').line }),
-        )),
-        part('width', width.map((name, column) => label(name, [middles[column]?.[0] ?? 0, 0], { ...STYLE, side: UP }))),
-        part('height', height.map((name, row) => label(name, [0, middles[row * width.length]?.[1] ?? 0], { ...STYLE, side: LEFT, gap: 9 }))),
-        part('area', numbered('area', middles, (at, index) => label(areas[index], at, { ...STYLE, colour: toneOf(undefined, index).line }))),
+        part(
+          'cells',
+          numbered('cell', cells, (cell, index) =>
+            area(rectangle(cell), {
+              ...tinted(toneOf(undefined, index)),
+              stroke: toneOf('black').line,
+            }),
+          ),
+        ),
+        part(
+          'width',
+          width.map((name, column) =>
+            label(name, [middles[column]?.[0] ?? 0, 0], { ...STYLE, side: UP }),
+          ),
+        ),
+        part(
+          'height',
+          height.map((name, row) =>
+            label(name, [0, middles[row * width.length]?.[1] ?? 0], {
+              ...STYLE,
+              side: LEFT,
+              gap: 9,
+            }),
+          ),
+        ),
+        part(
+          'area',
+          numbered('area', middles, (at, index) =>
+            label(areas[index], at, { ...STYLE, colour: toneOf(undefined, index).line }),
+          ),
+        ),
       ],
     };
   },

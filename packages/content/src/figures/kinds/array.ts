@@ -31,10 +31,16 @@ export const array = defineKind(
     return {
       alt: phrases([`${rows} rows of ${columns}`, shaded !== undefined && `${shaded} shaded`]),
       shapes: [
-        numbered('row', times(rows, (row) => cells.slice(row * columns, (row + 1) * columns)), (row) =>
-          row.map((cell) => item(cell, shaded === undefined ? tone.fill : PALETTE.white)),
+        numbered(
+          'row',
+          times(rows, (row) => cells.slice(row * columns, (row + 1) * columns)),
+          (row) => row.map((cell) => item(cell, shaded === undefined ? tone.fill : PALETTE.white)),
         ),
-        !of && part('shaded', cells.slice(0, shaded ?? 0).map((cell) => item(cell, tone.fill))),
+        !of &&
+          part(
+            'shaded',
+            cells.slice(0, shaded ?? 0).map((cell) => item(cell, tone.fill)),
+          ),
         labels &&
           part(
             'labels',

@@ -48,7 +48,8 @@ export const longDivision = defineKind(
               written(goes * by, column, row),
               line([cell(start - 0.3, row + 0.55), cell(column + 0.6, row + 0.55)], { width: 1.5 }),
               written(left, column, row + 1.1, column === end ? TONES.red.line : undefined),
-              column < end && written(digits[column + 1] ?? 0, column + 1, row + 1.1, TONES.purple.line),
+              column < end &&
+                written(digits[column + 1] ?? 0, column + 1, row + 1.1, TONES.purple.line),
             ];
           }),
       ],

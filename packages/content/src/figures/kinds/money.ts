@@ -9,7 +9,14 @@ import { boxAround, grow, ORIGIN } from '../plane';
 import { area, label, part, solid, stroke, type Shapes } from '../shapes';
 
 // Near the colours of the real notes, which children know them by. The designs are plain on purpose.
-const NOTES = { 10: 'brown', 20: 'green', 50: 'blue', 100: 'purple', 200: 'yellow', 500: 'grey' } satisfies Record<number, ColourName>;
+const NOTES = {
+  10: 'brown',
+  20: 'green',
+  50: 'blue',
+  100: 'purple',
+  200: 'yellow',
+  500: 'grey',
+} satisfies Record<number, ColourName>;
 const COINS = { 1: 24, 2: 26, 5: 26, 10: 30, 20: 30 };
 
 function note(value: keyof typeof NOTES): Shapes {
@@ -39,11 +46,28 @@ export const money = defineKind(
     coins: list(number.pipe(z.literal([1, 2, 5, 10, 20])), 12).optional(),
   },
   ({ notes = [], coins = [] }) => ({
-    alt: phrases([...notes.map((value) => `a ₹${value} note`), ...coins.map((value) => `a ₹${value} coin`)]),
+    alt: phrases([
+      ...notes.map((value) => `a ₹${value} note`),
+      ...coins.map((value) => `a ₹${value} coin`),
+    ]),
     shapes: inColumn(
       [
-        part('notes', inRows(notes.map((value, index) => part(`note-${index + 1}`, note(value))), 8, 380)),
-        part('coins', inRows(coins.map((value, index) => part(`coin-${index + 1}`, coin(value))), 8, 380)),
+        part(
+          'notes',
+          inRows(
+            notes.map((value, index) => part(`note-${index + 1}`, note(value))),
+            8,
+            380,
+          ),
+        ),
+        part(
+          'coins',
+          inRows(
+            coins.map((value, index) => part(`coin-${index + 1}`, coin(value))),
+            8,
+            380,
+          ),
+        ),
       ],
       10,
     ),

@@ -34,11 +34,15 @@ export const pictures = defineKind(
     const groups = (written ?? [single]).map((group) => {
       const of = group.of ?? single.of;
       if (!of) throw new Error('Say which picture to draw, as in "of: mango".');
-      if (group.crossed > group.count) throw new Error(`Cannot cross out ${group.crossed} of ${group.count}.`);
+      if (group.crossed > group.count)
+        throw new Error(`Cannot cross out ${group.crossed} of ${group.count}.`);
       return { ...group, of, columns: columns ?? columnsFor(group.count, written?.length ?? 1) };
     });
     const across = sum(groups.map((group) => group.columns));
-    const cell = Math.max(38, Math.min(across === 1 ? 110 : 66, (370 - 36 * groups.length) / across));
+    const cell = Math.max(
+      38,
+      Math.min(across === 1 ? 110 : 66, (370 - 36 * groups.length) / across),
+    );
 
     const drawn = groups.map((group, index): Shapes => {
       const earlier = sum(groups.slice(0, index).map(({ count }) => count));
@@ -64,14 +68,22 @@ export const pictures = defineKind(
             ),
         ];
       });
-      const caption = { side: DOWN, weight: 'bold', size: 19, maxWidth: Math.max(110, box.right) } as const;
+      const caption = {
+        side: DOWN,
+        weight: 'bold',
+        size: 19,
+        maxWidth: Math.max(110, box.right),
+      } as const;
       return shift(
         [0, -box.bottom / 2],
         part(
           `group-${index + 1}`,
           tray(grow(box, 7), tone),
           items,
-          part('crosses', places.slice(group.count - group.crossed).map((at) => crossOut(at, cell * 0.65))),
+          part(
+            'crosses',
+            places.slice(group.count - group.crossed).map((at) => crossOut(at, cell * 0.65)),
+          ),
           part(`label-${index + 1}`, label(group.label, [box.right / 2, box.bottom + 7], caption)),
         ),
       );
@@ -79,10 +91,16 @@ export const pictures = defineKind(
     const sign = part('signs', label(between, ORIGIN, { size: 30, weight: 'bold' }));
     return {
       alt: phrases(
-        groups.map(({ count, of, crossed }) => phrases([`${count} × :${of}:`, crossed > 0 && `${crossed} crossed out`])),
+        groups.map(({ count, of, crossed }) =>
+          phrases([`${count} × :${of}:`, crossed > 0 && `${crossed} crossed out`]),
+        ),
         '; ',
       ),
-      shapes: inRows(drawn.flatMap((group, index) => (index ? [sign, group] : [group])), 10, 440),
+      shapes: inRows(
+        drawn.flatMap((group, index) => (index ? [sign, group] : [group])),
+        10,
+        440,
+      ),
     };
   },
 );

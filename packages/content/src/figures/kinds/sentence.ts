@@ -15,15 +15,29 @@ export const sentence = defineKind(
     const pieces = words.map((piece, index) => {
       const tone = toneOf(piece.colour, roles.indexOf(piece.label));
       const box = grow(boxFor(ORIGIN, measure(piece.text, WORDS)), 8, 5);
-      const role = { side: DOWN, gap: 4, size: 16, weight: 'bold', colour: tone.line, maxWidth: Math.max(90, 2 * box.right) } as const;
+      const role = {
+        side: DOWN,
+        gap: 4,
+        size: 16,
+        weight: 'bold',
+        colour: tone.line,
+        maxWidth: Math.max(90, 2 * box.right),
+      } as const;
       return part(
         `words-${index + 1}`,
-        (piece.label ?? piece.colour) && part('labels', part(`label-${index + 1}`, tray(box, tone), label(piece.label, [0, box.bottom], role))),
+        (piece.label ?? piece.colour) &&
+          part(
+            'labels',
+            part(`label-${index + 1}`, tray(box, tone), label(piece.label, [0, box.bottom], role)),
+          ),
         label(piece.text, ORIGIN, WORDS),
       );
     });
     return {
-      alt: phrases(words.map((piece) => phrases([piece.text, piece.label && `(${piece.label})`], ' ')), ' '),
+      alt: phrases(
+        words.map((piece) => phrases([piece.text, piece.label && `(${piece.label})`], ' ')),
+        ' ',
+      ),
       shapes: inRows(pieces, 8, 420),
     };
   },

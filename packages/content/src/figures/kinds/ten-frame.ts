@@ -9,7 +9,12 @@ import { centreOf, times } from '../plane';
 import { area, part, picture, solid, stroke } from '../shapes';
 
 export const tenFrame = defineKind(
-  { count: whole(0, 40), more: whole(0, 20).default(0), crossed: whole(0, 40).default(0), of: pictureName.optional() },
+  {
+    count: whole(0, 40),
+    more: whole(0, 20).default(0),
+    crossed: whole(0, 40).default(0),
+    of: pictureName.optional(),
+  },
   ({ count, more, crossed, of }) => {
     const total = count + more;
     if (crossed > total) throw new Error(`Cannot cross out ${crossed} of ${total}.`);
@@ -25,7 +30,9 @@ export const tenFrame = defineKind(
       cells.slice(0, total - 10 * frame).map((square, within) => {
         const [index, at] = [10 * frame + within, centreOf(square)];
         const tone = index < count ? TONES.blue : TONES.yellow;
-        const counter = of ? picture(of, at, cell * 0.78) : area(circle(at, cell * 0.34), solid(tone));
+        const counter = of
+          ? picture(of, at, cell * 0.78)
+          : area(circle(at, cell * 0.34), solid(tone));
         return [
           part(index < count ? 'counters' : 'more', part(`item-${index + 1}`, counter)),
           index >= total - crossed && part('crosses', crossOut(at, cell * 0.62)),
@@ -33,7 +40,11 @@ export const tenFrame = defineKind(
       }),
     ]);
     return {
-      alt: phrases([`Ten-frames holding ${count}`, more > 0 && `and ${more} more`, crossed > 0 && `${crossed} crossed out`]),
+      alt: phrases([
+        `Ten-frames holding ${count}`,
+        more > 0 && `and ${more} more`,
+        crossed > 0 && `${crossed} crossed out`,
+      ]),
       shapes: inRows(frames, 14, 400),
     };
   },

@@ -5,7 +5,17 @@ import { colour, list, text } from '../fields';
 import { defineKind } from '../kind';
 import { circle } from '../paths';
 import { DOWN, LEFT, RIGHT, sum, UP, type Point } from '../plane';
-import { area, arrow, label, line, measure, numbered, part, type LabelStyle, type Shapes } from '../shapes';
+import {
+  area,
+  arrow,
+  label,
+  line,
+  measure,
+  numbered,
+  part,
+  type LabelStyle,
+  type Shapes,
+} from '../shapes';
 
 const event = z.strictObject({ when: text, text, colour });
 type Event = z.output<typeof event>;
@@ -13,7 +23,8 @@ type Event = z.output<typeof event>;
 const AXIS = { stroke: toneOf('grey').fill, width: 4, behind: true };
 const WHEN = { weight: 'bold', size: 18 } as const;
 
-const marker = (at: Point, ink: string): Shapes => area(circle(at, 6), { fill: PALETTE.white, stroke: ink, width: 4 });
+const marker = (at: Point, ink: string): Shapes =>
+  area(circle(at, 6), { fill: PALETTE.white, stroke: ink, width: 4 });
 
 /** Up to three events sit in a row; more take turns above and below the line. */
 function across(events: Event[]): Shapes {
@@ -31,7 +42,11 @@ function across(events: Event[]): Shapes {
         takesTurns && line([at, [at[0], 20 * side[1]]], { stroke: ink }),
         marker(at, ink),
         label(when, at, { ...WHEN, side, gap: takesTurns ? 21 : 12, colour: ink }),
-        label(what, at, takesTurns ? { ...words, side, gap: 44 } : { ...words, side: DOWN, gap: 14 }),
+        label(
+          what,
+          at,
+          takesTurns ? { ...words, side, gap: 44 } : { ...words, side: DOWN, gap: 14 },
+        ),
       ];
     }),
   ];

@@ -15,7 +15,10 @@ interface Branch extends Node {
 const DEEPEST = 7;
 
 function branchSchema(depth: number): z.ZodType<Branch> {
-  const below = depth < DEEPEST ? list(branchSchema(depth + 1), 8) : z.never(`A tree is at most ${DEEPEST} deep`);
+  const below =
+    depth < DEEPEST
+      ? list(branchSchema(depth + 1), 8)
+      : z.never(`A tree is at most ${DEEPEST} deep`);
   return terse('text', { ...nodeFields, by: text.optional(), branches: below.optional() });
 }
 
@@ -36,24 +39,45 @@ const inWords = ({ text: name, branches }: Branch): string =>
   branches ? `${name} (${branches.map(inWords).join(', ')})` : name;
 
 export const tree = defineKind(
-  { ...nodeFields, branches: list(branchSchema(1), 8), direction: z.enum(['down', 'across']).default('down') },
+  {
+    ...nodeFields,
+    branches: list(branchSchema(1), 8),
+    direction: z.enum(['down', 'across']).default('down'),
+  },
   ({ direction, ...root }) => {
     const isDown = direction === 'down';
-    const point = (across: number, along: number): Point => (isDown ? [across, along] : [along, across]);
-    const lengthOf = (size: { width: number; height: number }): number => (isDown ? size.height : size.width);
+    const point = (across: number, along: number): Point =>
+      isDown ? [across, along] : [along, across];
+    const lengthOf = (size: { width: number; height: number }): number =>
+      isDown ? size.height : size.width;
 
     function size(branch: Branch, depth: number): Sized {
-      const own = card(branch, isDown ? (depth ? 100 : 240) : branch.branches ? 100 : 170, !isDown || !depth);
+      const own = card(
+        branch,
+        isDown ? (depth ? 100 : 240) : branch.branches ? 100 : 170,
+        !isDown || !depth,
+      );
       const below = (branch.branches ?? []).map((child) => size(child, depth + 1));
       const least = Math.max(isDown ? own.width : own.height, branch.by ? 44 : 0) + GAP;
-      return { branch, card: own, depth, below, breadth: Math.max(least, sum(below.map(({ breadth }) => breadth))) };
+      return {
+        branch,
+        card: own,
+        depth,
+        below,
+        breadth: Math.max(least, sum(below.map(({ breadth }) => breadth))),
+      };
     }
 
     const top = size(root, 0);
     const all = allOf(top);
-    const gap = Math.max(26, ...all.map(({ branch }) => (branch.by ? lengthOf(measure(branch.by, BY)) + 34 : 0)));
+    const gap = Math.max(
+      26,
+      ...all.map(({ branch }) => (branch.by ? lengthOf(measure(branch.by, BY)) + 34 : 0)),
+    );
     const levelLength = (depth: number): number =>
-      Math.max(...all.filter((other) => other.depth === depth).map((other) => lengthOf(other.card)));
+      Math.max(
+        ...all.filter((other) => other.depth === depth).map((other) => lengthOf(other.card)),
+      );
 
     function draw(sized: Sized, across: number, along: number, path: string, tone: Tone): Shapes {
       const length = lengthOf(sized.card);
@@ -75,9 +99,15 @@ export const tree = defineKind(
         );
       });
       const box = boxFor(point(across, along + length / 2), sized.card);
-      return [part(sized.depth ? `level-${sized.depth}` : 'root', sized.card.draw(box, tone)), children];
+      return [
+        part(sized.depth ? `level-${sized.depth}` : 'root', sized.card.draw(box, tone)),
+        children,
+      ];
     }
 
-    return { alt: `A tree: ${inWords(root)}`, shapes: draw(top, 0, 0, 'branch', toneOf(root.colour ?? 'yellow')) };
+    return {
+      alt: `A tree: ${inWords(root)}`,
+      shapes: draw(top, 0, 0, 'branch', toneOf(root.colour ?? 'yellow')),
+    };
   },
 );
