@@ -63,8 +63,20 @@ function convert(tex: string, options: { display: boolean; end?: number }): unkn
   }
 }
 
+// A scene's layout tries each of its lines at many sizes.
+const KEPT_FORMULAE = 200;
+const kept = new Map<string, Formula>();
+
 /** Throws, naming the fault, if `tex` is not valid. */
 export function typesetFormula(tex: string, { display = false } = {}): Formula {
+  const key = `${display} ${tex}`;
+  const formula = kept.get(key) ?? typeset(tex, display);
+  if (kept.size >= KEPT_FORMULAE) kept.clear();
+  kept.set(key, formula);
+  return formula;
+}
+
+function typeset(tex: string, display: boolean): Formula {
   const svg = (convert(tex, { display }) as LiteElement).children[0] as LiteElement;
   const viewBox = svg.attributes.viewBox as string | undefined;
   if (!viewBox) throw new Error(`The formula $${tex}$ cannot have a tag or a number.`);

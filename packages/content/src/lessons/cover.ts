@@ -15,7 +15,7 @@ export interface Cover {
 const TITLE_ROOM = { width: 300, height: 200 };
 const TITLE_SIZES = [46, 40, 35, 30, 26, 22];
 const PICTURE_CARD = { x: 362, y: 66, width: 246, height: 206 };
-const WORDY_KINDS = ['table', 'journal', 'ledger'];
+const WORDY_KINDS = ['table', 'journal'];
 const POSTER_LOOKS = [LOOKS.idea, LOOKS.hook, LOOKS.try, LOOKS.recap, LOOKS.mistake];
 
 /** How well a scene's figure stands for the whole lesson. */
