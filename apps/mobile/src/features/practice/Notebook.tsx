@@ -44,7 +44,9 @@ function Mistake({
     <Fold
       icon={due ? 'pencil' : 'calendar'}
       tone={due ? 'bad' : 'neutral'}
-      title={question ? wordsIn(question.stem) : t('practice.result.question', { number })}
+      title={
+        question ? wordsIn(question.stem.slice(0, 1)) : t('practice.result.question', { number })
+      }
       detail={due ? t('practice.notebook.dueToday') : t('practice.notebook.dueIn', { count })}
     >
       {question ? <AnswerReview question={question} /> : <Fetching topicId={topic.id} />}

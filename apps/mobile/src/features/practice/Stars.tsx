@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Stack } from '@/components';
-import { color, size as sizes } from '@/theme';
+import { color, size as sizes, space } from '@/theme';
 
-/** What a young child is shown in place of a score or a percentage. */
-export function Stars({
-  count,
-  total,
-  size = sizes.icon,
-}: {
+interface Props {
   count: number;
   total: number;
   size?: number;
-}): ReactNode {
+  perRow?: number;
+}
+
+/** What a young child is shown in place of a score or a percentage. */
+export function Stars({ count, total, size = sizes.icon, perRow }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Stack
@@ -23,6 +22,7 @@ export function Stars({
       aria-label={t('practice.stars', { count, total })}
       gap="xxs"
       justify="center"
+      style={!!perRow && { alignSelf: 'center', maxWidth: perRow * (size + space.xxs) }}
     >
       {Array.from({ length: total }, (_, index) => (
         <Icon

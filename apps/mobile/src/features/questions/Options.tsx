@@ -19,18 +19,21 @@ const LOOKS = {
 } as const;
 type Look = keyof typeof LOOKS;
 
-/** A word of this many letters still fits a tile on a narrow phone. */
-const TILE_LETTERS = 8;
+/** What still fits half a narrow phone: a word's letters, and a picture's width in em. */
+const TILE = { letters: 8, pictureWidth: 12 };
 
-/** Pictures, and a young child's numbers and short words, sit two to a row. */
-function fitsTile([block, ...more]: RichTextValue, isEarly: boolean): boolean {
-  if (more.length > 0) return false;
-  if (block?.type !== 'paragraph') return block?.type === 'image';
+/** 0 unless the option is one picture. */
+function pictureWidth([block, ...more]: RichTextValue): number {
+  return block?.type === 'image' && more.length === 0 ? block.image.width : 0;
+}
+
+function isShort([block, ...more]: RichTextValue): boolean {
+  if (block?.type !== 'paragraph' || more.length > 0) return false;
   const letters = block.content.reduce(
     (sum, inline) => sum + (inline.type === 'text' ? inline.text.length : 2 * inline.image.width),
     0,
   );
-  return isEarly && letters <= TILE_LETTERS;
+  return letters <= TILE.letters;
 }
 
 function Badge({ look, index }: { look: Look; index: number }): ReactNode {
@@ -67,7 +70,11 @@ interface Props {
 export function Options({ options, value, onChange, answerKey, spoken }: Props): ReactNode {
   const { t } = useTranslation();
   const isEarly = useAudience() === 'early';
-  const isTiled = options.every((option) => fitsTile(option, isEarly));
+  const widths = options.map(pictureWidth);
+  const widest = widths.includes(0) ? 0 : Math.max(...widths);
+  // Small pictures, and a young child's numbers and short words, sit two to a row.
+  const isTiled = widest > 0 ? widest <= TILE.pictureWidth : isEarly && options.every(isShort);
+  const isCentred = isTiled || widest > 0;
   const isMarked = answerKey !== undefined;
 
   function lookOf(index: number): Look {
@@ -99,20 +106,34 @@ export function Options({ options, value, onChange, answerKey, spoken }: Props):
             onPress={() => onChange?.(String(index))}
             style={[
               styles.option,
-              isTiled ? styles.tile : styles.row,
+              isCentred ? styles.centred : styles.row,
+              isTiled && styles.tile,
               { backgroundColor: ground, borderColor: edge },
+              // A picture brings its own white ground, so the edge alone has to show the look.
+              widest > 0 &&
+                look !== 'plain' && {
+                  backgroundColor: color.white,
+                  boxShadow: `0 0 0 2px ${edge}`,
+                },
             ]}
           >
             {hasBadge && (
-              <View style={isTiled && styles.corner}>
+              <View style={isCentred && styles.corner}>
                 <Badge look={look} index={index} />
               </View>
             )}
-            <RichText
-              value={option}
-              center={isTiled}
-              variant={!isEarly ? 'reading' : isTiled ? 'title' : 'heading'}
-            />
+            {widest > 0 ? (
+              // All shrink by one scale, or a single mango would look bigger than three.
+              <View style={{ width: `${(100 * pictureWidth(option)) / widest}%` }}>
+                <RichText value={option} />
+              </View>
+            ) : (
+              <RichText
+                value={option}
+                center={isTiled}
+                variant={!isEarly ? 'reading' : isTiled ? 'title' : 'heading'}
+              />
+            )}
           </Press>
         );
       })}
@@ -123,7 +144,8 @@ export function Options({ options, value, onChange, answerKey, spoken }: Props):
 const styles = StyleSheet.create({
   option: { alignItems: 'center', padding: space.gap, borderRadius: radius.tile, borderWidth: 2 },
   row: { flexDirection: 'row', gap: space.gap },
-  tile: { width: '48%', minHeight: 1.6 * size.button, justifyContent: 'center' },
+  centred: { justifyContent: 'center' },
+  tile: { width: '48%', minHeight: 1.6 * size.button },
   corner: { position: 'absolute', top: space.xs, left: space.xs, zIndex: 1 },
   badge: {
     width: size.iconSlot,

@@ -76,7 +76,13 @@ export function PracticeQuestion({ title, run, turn, picked, onNext }: Props): R
   const count = run.results.length;
   const roundStart = ROUND * Math.floor((outcome ? count - 1 : count) / ROUND);
   const rightSince = (start: number): number => run.results.slice(start).filter(Boolean).length;
-  const tally = <Tag tone="good" label={t('practice.tally', { right: rightSince(0), count })} />;
+  const tally = (
+    <Tag
+      tone="good"
+      icon="check"
+      label={t('practice.result.score', { right: rightSince(0), count })}
+    />
+  );
   return (
     <Screen
       title={title}

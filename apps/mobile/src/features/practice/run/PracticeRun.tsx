@@ -4,7 +4,7 @@ import type { Question } from '@study/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useId, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loaded, Screen } from '@/components';
+import { EmptyState, Loaded, Screen, useAudience } from '@/components';
 import { useCourse, useStudyTime } from '@/features/study';
 import { useStudentNavigation } from '@/lib/routes';
 import { PracticeQuestion } from './PracticeQuestion';
@@ -14,6 +14,7 @@ import { Run } from './run';
 export function PracticeRun({ focus }: { focus: PracticeFocus }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStudentNavigation();
+  const isEarly = useAudience() === 'early';
   const course = useCourse();
   const [run] = useState(() => new Run(course, focus));
   const opening = useQuery({
@@ -28,7 +29,7 @@ export function PracticeRun({ focus }: { focus: PracticeFocus }): ReactNode {
   useStudyTime('test', useIsFocused() && !!picked);
 
   const titles = {
-    adaptive: t('practice.adaptive'),
+    adaptive: t(isEarly ? 'practice.adaptiveEarly' : 'practice.adaptive'),
     notebook: t('practice.notebook.title'),
     topic: focus.kind === 'topic' ? course.index.topics.get(focus.topicId)?.topic.title : undefined,
   };

@@ -45,7 +45,7 @@ function Score({ right, count }: { right: number; count: number }): ReactNode {
       <Stack>
         <MascotSays mood="cheer">{starsWon}</MascotSays>
         <Card>
-          <Stars count={right} total={count} size={size.buttonSmall} />
+          <Stars count={right} total={count} size={size.buttonSmall} perRow={5} />
         </Card>
       </Stack>
     );
@@ -99,7 +99,7 @@ export function TestResultView({ result }: { result: TestResult }): ReactNode {
           <Fold
             key={question.id}
             {...VERDICT_LOOKS[verdict]}
-            title={wordsIn(question.stem)}
+            title={wordsIn(question.stem.slice(0, 1))}
             detail={`${t('practice.result.question', { number: index + 1 })} · ${t(`practice.result.verdicts.${verdict}`)}`}
           >
             <AnswerReview question={question} response={response} />
