@@ -18,8 +18,3 @@ export async function practise(page: Page, verdicts: ('right' | 'wrong')[]) {
     await button(page, 'Check').click();
   }
 }
-
-/** Resolves once the browser holds the app itself for use offline. */
-export async function appIsKept(page: Page) {
-  await page.evaluate('navigator.serviceWorker.ready.then(() => true)');
-}
