@@ -1,5 +1,5 @@
 import type { Block } from '@study/shared';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { color, space } from '@/theme';
 import { Stack } from '../Stack';
@@ -42,7 +42,7 @@ function BlockView({ block, look }: { block: Block; look: Look }): ReactNode {
 }
 
 /** Questions, options and solutions. Formulae are drawn in ink, so it belongs on a light ground. */
-export function RichText({
+export const RichText = memo(function RichText({
   value,
   variant = 'reading',
   ...look
@@ -54,7 +54,7 @@ export function RichText({
       ))}
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, maxWidth: '100%' },

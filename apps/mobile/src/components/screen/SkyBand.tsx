@@ -29,7 +29,6 @@ export function SkyBand({ overlap, hasClouds, children }: Props): ReactNode {
       <LinearGradient aria-hidden colors={[color.sky, color.skyLight]} style={styles.sky}>
         {hasClouds && (
           <>
-            {' '}
             <View style={styles.nearCloud}>
               <Cloud width={132} />
             </View>

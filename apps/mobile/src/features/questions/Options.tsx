@@ -21,6 +21,8 @@ type Look = keyof typeof LOOKS;
 
 /** What still fits half a narrow phone: a word's letters, and a picture's width in em. */
 const TILE = { letters: 8, pictureWidth: 12 };
+/** Keeps four wide pictures on one screen, and clear of their badges. */
+const ROW_PICTURE_PERCENT = 76;
 
 /** 0 unless the option is one picture. */
 function pictureWidth([block, ...more]: RichTextValue): number {
@@ -124,7 +126,11 @@ export function Options({ options, value, onChange, answerKey, spoken }: Props):
             )}
             {widest > 0 ? (
               // All shrink by one scale, or a single mango would look bigger than three.
-              <View style={{ width: `${(100 * pictureWidth(option)) / widest}%` }}>
+              <View
+                style={{
+                  width: `${((isTiled ? 100 : ROW_PICTURE_PERCENT) * pictureWidth(option)) / widest}%`,
+                }}
+              >
                 <RichText value={option} />
               </View>
             ) : (
@@ -144,7 +150,7 @@ export function Options({ options, value, onChange, answerKey, spoken }: Props):
 const styles = StyleSheet.create({
   option: { alignItems: 'center', padding: space.gap, borderRadius: radius.tile, borderWidth: 2 },
   row: { flexDirection: 'row', gap: space.gap },
-  centred: { justifyContent: 'center' },
+  centred: { justifyContent: 'center', padding: space.sm },
   tile: { width: '48%', minHeight: 1.6 * size.button },
   corner: { position: 'absolute', top: space.xs, left: space.xs, zIndex: 1 },
   badge: {

@@ -1,6 +1,7 @@
 import type { QuestionPrompt } from '@study/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card, IconButton, RichText, Stack, useAudience } from '@/components';
 import { say } from '@/lib/speech';
 import { MarkedNumber } from './MarkedNumber';
@@ -18,14 +19,26 @@ interface StemProps {
 export function QuestionStem({ question, onHear }: StemProps): ReactNode {
   const { t } = useTranslation();
   const isEarly = useAudience() === 'early';
+  // Beside a line of text, the button leaves more room for picture options.
+  const isBeside = question.stem.length === 1 && !!onHear;
   return (
     <Card testID="stem">
-      {onHear && (
-        <Stack align="center">
-          <IconButton kind="sun" icon="speaker" label={t('questions.hearAgain')} onPress={onHear} />
-        </Stack>
-      )}
-      <RichText value={question.stem} variant={isEarly ? 'heading' : 'reading'} center={isEarly} />
+      <Stack row={isBeside}>
+        {onHear && (
+          <IconButton
+            kind="sun"
+            icon="speaker"
+            label={t('questions.hearAgain')}
+            onPress={onHear}
+            style={styles.hear}
+          />
+        )}
+        <RichText
+          value={question.stem}
+          variant={isEarly ? 'heading' : 'reading'}
+          center={isEarly && !isBeside}
+        />
+      </Stack>
     </Card>
   );
 }
@@ -85,3 +98,5 @@ export function QuestionView(props: Props): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ hear: { alignSelf: 'center' } });

@@ -1,7 +1,7 @@
 import { markResponse, type Picked } from '@study/engine';
 import type { Question } from '@study/shared';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Platform,
@@ -52,12 +52,14 @@ export function PracticeQuestion({ title, run, turn, picked, onNext }: Props): R
   const work: Work = saved?.turn === turn ? saved : { turn, response: '' };
   const { response, hinted = false, isUnreadable, outcome } = work;
   const { question } = picked;
+  // The verdict is painted first, and the longer teaching a frame later.
+  const isTeaching = useDeferredValue(outcome) === outcome && !!outcome;
 
   useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [turn]);
   // While the child reads the feedback. A failure leaves the run on the packs that it has.
   useEffect(() => {
-    if (outcome) run.stock().catch(() => undefined);
-  }, [outcome, run]);
+    if (isTeaching) run.stock().catch(() => undefined);
+  }, [isTeaching, run]);
 
   function check(): void {
     if (response === '') return;
@@ -69,7 +71,7 @@ export function PracticeQuestion({ title, run, turn, picked, onNext }: Props): R
 
   /** Scrolls only as far as it must, so that the question stays in view where it can. */
   function showTeaching({ nativeEvent }: LayoutChangeEvent): void {
-    if (outcome?.correct && !outcome.moment) return;
+    if (!outcome?.moment && (outcome?.correct || isEarly)) return;
     scroll.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - height / 2), animated });
   }
 
@@ -123,7 +125,7 @@ export function PracticeQuestion({ title, run, turn, picked, onNext }: Props): R
       >
         {hinted && !outcome && <HintCard question={question} />}
       </QuestionView>
-      {outcome && (
+      {isTeaching && (
         <Stack onLayout={showTeaching}>
           {outcome.moment && <CoachCard moment={outcome.moment} run={run} question={question} />}
           <Explanation question={question} response={response} />
