@@ -3,9 +3,10 @@ import { relative } from 'node:path';
 import { VIDEO_QUALITIES } from '@study/shared';
 import { ApiError, notFound } from '#lib/errors';
 import { perRuntime, type Runtime } from '#lib/runtime';
+import { isLiveLink } from '#lib/signed-links';
 import { sendFile, type RawCall, type RawRoute } from '#server/raw-route';
 import { scriptOf } from '#services/lessons/scripts';
-import { isLiveLink, POSTERS_PREFIX, VIDEOS_PREFIX } from '#services/lessons/video-links';
+import { POSTERS_PREFIX, VIDEOS_PREFIX } from '#services/lessons/video-links';
 
 function sendStored(call: RawCall, path: string, cacheControl: string): Promise<void> {
   const { root } = call.runtime.videos;
@@ -19,7 +20,7 @@ export const videosRoute: RawRoute = {
     const { runtime, rest, query } = call;
     const [id = '', name] = rest.split('/');
     const quality = VIDEO_QUALITIES.find((height) => name === `${height}.mp4`);
-    if (!quality || !isLiveLink(runtime, rest, query)) {
+    if (!quality || !isLiveLink(runtime, 'video', rest, query)) {
       throw new ApiError('NOT_FOUND', 'That link is not valid any more. Open the lesson again.');
     }
     await sendStored(call, runtime.videos.videoPath(id, quality), 'private, max-age=3600');

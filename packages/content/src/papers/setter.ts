@@ -1,10 +1,7 @@
-import { bestOf, isEitherOr, type Random } from '@study/engine';
+import { bestOf, difficultyAimedAt, isEitherOr, type Random } from '@study/engine';
 import type { Paper, PaperItem } from '@study/shared';
 import type { Blueprint, Slot, SlotGroup } from './source';
 import { fits, type PaperQuestionRow, type Stock } from './stock';
-
-/** The difficulties that a paper aims at, question by question: mostly routine, a few hard. */
-const DIFFICULTIES = [2, 3, 1, 3, 4, 2, 3, 2, 4, 5];
 
 export class OutOfQuestions extends Error {
   constructor(
@@ -108,7 +105,6 @@ export class PaperSetter {
   /** Lowest first. Chapters get marks as parties get seats by the Sainte-Laguë rule. */
   private ranksOf(stock: Stock, slot: Slot, place: Place): number[] {
     const marks = this.chapterMarks.of(stock.chapter) + (slot.marks * place.share) / 2;
-    const wanted = DIFFICULTIES[this.rows.length % DIFFICULTIES.length] ?? 0;
     return [
       Number(this.stockUses.has(stock)),
       Number(stock.chapter !== place.beside),
@@ -116,7 +112,7 @@ export class PaperSetter {
       this.stockUses.of(stock),
       this.topicUses.of(stock.topicId),
       Number(!stock.writtenForExams),
-      Math.abs(stock.difficulty - wanted),
+      Math.abs(stock.difficulty - difficultyAimedAt(this.rows.length)),
     ];
   }
 }

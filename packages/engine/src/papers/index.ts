@@ -1,3 +1,4 @@
+export * from './chapter-test';
 export {
   isEitherOr,
   mapPassages,

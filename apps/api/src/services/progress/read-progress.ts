@@ -1,4 +1,11 @@
-import { attemptAnswers, attempts, lessonProgress, mastery, studySessions } from '@study/db';
+import {
+  attemptAnswers,
+  attempts,
+  lessonProgress,
+  mastery,
+  sittings,
+  studySessions,
+} from '@study/db';
 import type { Progress } from '@study/shared';
 import {
   addDays,
@@ -11,6 +18,8 @@ import {
 } from '@study/shared';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { perRuntime, type Runtime } from '#lib/runtime';
+
+const MOCKS_COUNTED = 3;
 
 const profileId = sql.placeholder('profileId');
 const firstDay = sql.placeholder('firstDay');
@@ -46,6 +55,16 @@ function markedAnswersSince(start: SQLWrapper): SQL {
       and ${attemptAnswers.answeredAt} >= ${start} and ${attemptAnswers.credit} is not null
     group by 1`;
 }
+
+const MOCK_OUTCOME = object({
+  attemptId: sittings.attemptId,
+  subjectId: sittings.subjectId,
+  submittedAt: instant(attempts.submittedAt),
+  score: attempts.score,
+  outOf: sittings.outOf,
+  provisional: sql`${sittings.waiting} > 0`,
+  lost: sittings.lost,
+});
 
 const PARTS = {
   lessons: record<'lessons'>(
@@ -99,6 +118,16 @@ const PARTS = {
         and ${attempts.refId} is not null and ${attempts.submittedAt} is not null
       group by 1`,
   ),
+  mocks: sql<Progress['mocks']>`(
+    select coalesce(json_agg(outcome order by submitted desc), '[]')
+    from (
+      select ${attempts.submittedAt} as submitted, ${MOCK_OUTCOME} as outcome,
+        row_number() over (partition by ${sittings.subjectId} order by ${attempts.submittedAt} desc) as recency
+      from ${attempts} join ${sittings} on ${sittings.attemptId} = ${attempts.id}
+      where ${attempts.profileId} = ${profileId} and ${attempts.kind} = 'mock'
+        and ${attempts.submittedAt} is not null
+    ) as mocks
+    where recency <= ${MOCKS_COUNTED})`,
 };
 
 // One statement, so that the parts agree with each other even while a sync is being stored.

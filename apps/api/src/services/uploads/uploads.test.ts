@@ -42,7 +42,7 @@ test('only an unexpired, unaltered link shows a photo, and no shared cache keeps
   const url = await urlOf(await make.photo(await make.student()));
   expect((await signedOut.fetch(url)).headers.get('cache-control')).toMatch(/^private/);
   expect((await signedOut.fetch(url.split('?')[0]!)).status).toBe(404);
-  expect((await signedOut.fetch(url.replace('until=', 'until=9'))).status).toBe(404);
+  expect((await signedOut.fetch(url.replace('expires=', 'expires=9'))).status).toBe(404);
   await clock.advance(2 * HOUR_MS);
   expect((await signedOut.fetch(url)).status).toBe(404);
 });
