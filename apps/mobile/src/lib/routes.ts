@@ -23,8 +23,11 @@ export type StudentRoutes = {
   PracticeTest: { topicId?: string } | undefined;
   QuickCheck: { subjectId: string };
   Notebook: undefined;
+  MockPaper: { mockId: string };
+  ChapterTest: { subjectId: string };
   Exam: { attemptId: string };
   MockResult: { attemptId: string };
+  MockAnswer: { attemptId: string; questionId: string };
   Analytics: undefined;
   ExamPlan: undefined;
   Search: undefined;

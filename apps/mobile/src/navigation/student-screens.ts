@@ -11,11 +11,18 @@ import { HomeScreen } from '@/screens/student/HomeScreen';
 import { SearchScreen } from '@/screens/student/SearchScreen';
 import { SubjectScreen } from '@/screens/student/SubjectScreen';
 import { SubjectsScreen } from '@/screens/student/SubjectsScreen';
+import { ChapterTestScreen } from '@/screens/student/ChapterTestScreen';
+import { ExamScreen } from '@/screens/student/ExamScreen';
+import { MockAnswerScreen } from '@/screens/student/MockAnswerScreen';
+import { MockPaperScreen } from '@/screens/student/MockPaperScreen';
+import { MockResultScreen } from '@/screens/student/MockResultScreen';
+import { MocksScreen } from '@/screens/student/MocksScreen';
 
 export const TABS: { [Name in keyof StudentTabs]?: ComponentType } = {
   // In the order of the tab bar.
   Home: HomeScreen,
   Subjects: SubjectsScreen,
+  Mocks: MocksScreen,
 };
 
 export const SCREENS: { [Name in keyof StudentRoutes]?: ComponentType<StudentScreenProps<Name>> } =
@@ -30,4 +37,9 @@ export const SCREENS: { [Name in keyof StudentRoutes]?: ComponentType<StudentScr
     ExamPlan: ExamPlanScreen,
     Search: SearchScreen,
     Subject: SubjectScreen,
+    ChapterTest: ChapterTestScreen,
+    Exam: ExamScreen,
+    MockAnswer: MockAnswerScreen,
+    MockPaper: MockPaperScreen,
+    MockResult: MockResultScreen,
   };

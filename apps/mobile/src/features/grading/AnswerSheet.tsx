@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Notice, RichText, Stack, Tag, Text } from '@/components';
+import { AnswerPhoto } from '@/features/photos';
+import { serverUrl } from '@/lib/server-url';
 import { color, size } from '@/theme';
-import { AnswerPhoto } from './AnswerPhoto';
 
 function Heading({ children }: { children: string }): ReactNode {
   return (
@@ -39,7 +40,7 @@ export function AnswerSheet({ answer }: { answer: WaitingAnswer }): ReactNode {
           ) : null}
           {photos.map(({ id, url }, order) =>
             url ? (
-              <AnswerPhoto key={id} path={url} number={order + 1} />
+              <AnswerPhoto key={id} uri={serverUrl(url)} number={order + 1} />
             ) : (
               <Notice key={id} tone="warn">
                 {t('grading.photoPending', { number: order + 1 })}

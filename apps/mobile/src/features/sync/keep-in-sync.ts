@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import { sendPhotos } from '@/features/photos';
 import { useConnection } from '@/lib/connection';
 import { useSession } from '@/stores/session';
 import { outboxOf } from './outboxes';
@@ -11,7 +12,7 @@ export async function sendEverything(): Promise<number> {
       const outbox = outboxOf(id);
       await outbox.loaded;
       if (outbox.store.getState().unsent.length > 0) await outbox.flush().catch(() => undefined);
-      return outbox.store.getState().unsent.length;
+      return outbox.store.getState().unsent.length + (await sendPhotos(id));
     }),
   );
   return left.reduce((sum, count) => sum + count, 0);

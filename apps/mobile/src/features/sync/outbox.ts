@@ -58,7 +58,7 @@ export class Outbox {
   }
 
   /** Counts at once. Resolves when the item is safe on the phone. */
-  async enqueue(draft: SyncDraft): Promise<void> {
+  async enqueue(draft: SyncDraft, sendWithinMs = SEND_DELAY_MS[draft.kind]): Promise<void> {
     if (this.isClosed) return;
     // Two changes in one millisecond must still have a later one.
     const now = serverNow();
@@ -75,7 +75,7 @@ export class Outbox {
     try {
       await saveItem(this.profileId, item);
       await removeItems(this.profileId, replacedIds);
-      this.sendWithin(SEND_DELAY_MS[item.kind]);
+      this.sendWithin(sendWithinMs);
     } catch {
       this.store.setState({ isPhoneFull: true });
       this.sendWithin(0);

@@ -29,9 +29,13 @@ useSession.subscribe(({ account }) => {
  * Queues a child's work. It takes the profile's id, since a screen may still be saving as the next
  * child takes over. What arrives after a profile has left this phone is dropped.
  */
-export async function enqueue(profileId: string, draft: SyncDraft): Promise<void> {
+export async function enqueue(
+  profileId: string,
+  draft: SyncDraft,
+  sendWithinMs?: number,
+): Promise<void> {
   const isHere = useSession.getState().account?.profiles.some(({ id }) => id === profileId);
-  if (isHere) await outboxOf(profileId).enqueue(draft);
+  if (isHere) await outboxOf(profileId).enqueue(draft, sendWithinMs);
 }
 
 /** Resolves once the server has all of the profile's work, and rejects if it cannot be reached. */

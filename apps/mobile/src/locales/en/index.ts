@@ -11,3 +11,5 @@ export { practice } from './practice';
 export { profiles } from './profiles';
 export { questions } from './questions';
 export { subjects } from './subjects';
+export { mocks } from './mocks';
+export { photos } from './photos';

@@ -1,0 +1,3 @@
+export { AnswerPhoto } from './AnswerPhoto';
+export { PhotoAttachments } from './PhotoAttachments';
+export { sendPhotos, useUploads } from './uploads';
