@@ -40,7 +40,10 @@ export async function startReading({ id, planReadMin }: Profile): Promise<void> 
   const endsAt = startedAt + planReadMin * MINUTE_MS;
   const sitting: Sitting = { startedAt, endsAt, sessionIds: [newId(), newId()] };
   useSittings.setState({ [id]: sitting });
-  await profileStorage(id).write(STORED_AS, sitting);
+  // On a full phone the timer still runs, for as long as the app is open.
+  await profileStorage(id)
+    .write(STORED_AS, sitting)
+    .catch(() => undefined);
 }
 
 export async function stopReading(profileId: string): Promise<void> {
