@@ -1,7 +1,12 @@
 import { getSitting } from '@study/shared';
 import { expect, test } from './support/fixtures';
 
-test('acceptance 6: a teacher’s 6 out of 5 is rejected, and 4 grades the mock', async ({ page, browser, server, openApp }) => {
+test('acceptance 6: a teacher’s 6 out of 5 is rejected, and 4 grades the mock', async ({
+  page,
+  browser,
+  server,
+  openApp,
+}) => {
   const { make } = server;
   const { subject, topic } = await make.branch();
   const scheme = [{ step: 'Lists every prime factor', marks: 5 }];

@@ -57,6 +57,15 @@ function playedLessons(subjects: Subject[], progress: Progress): (PlacedLesson &
     .sort((a, b) => b.at - a.at);
 }
 
+/** The first unwatched lesson of those topics, as a list of one or none. */
+function firstUnwatched(places: PlacedTopic[], progress: Progress): PlacedLesson[] {
+  for (const place of places) {
+    const lesson = unwatchedLesson(place.topic, progress);
+    if (lesson) return [{ ...place, lesson }];
+  }
+  return [];
+}
+
 /** Today's three blocks and what they open, or null if nothing is published to study. */
 export function dailyPlan(
   profile: PlanSettings,
@@ -81,17 +90,17 @@ export function dailyPlan(
       !isLessonComplete(lesson.id, progress) && daysBetween(dayOf(at), today) <= 1,
   );
 
-  const unwatchedIn = (places: PlacedTopic[]): PlacedLesson[] =>
-    places.flatMap((place) => {
-      const lesson = unwatchedLesson(place.topic, progress);
-      return lesson ? [{ ...place, lesson }] : [];
-    });
+  const weakest = studied.find(({ topic }) => topic.lessons.length > 0);
+  const toRewatch = weakest?.topic.lessons.map((lesson) => ({ ...weakest, lesson })) ?? [];
   const lessons: PlacedLesson[] = [
     ...repairing('lesson').flatMap(({ lesson, ...place }) => (lesson ? { ...place, lesson } : [])),
-    ...unwatchedIn(planned),
+    ...firstUnwatched(planned, progress),
     ...leftHalfWay,
-    ...unwatchedIn([...recommended, ...studied, ...untouchedTopics(subjects, progress)]),
-    ...studied.flatMap((place) => place.topic.lessons.map((lesson) => ({ ...place, lesson }))),
+    ...firstUnwatched(
+      [...recommended, ...studied, ...untouchedTopics(subjects, progress)],
+      progress,
+    ),
+    ...toRewatch,
   ];
   const tests: PlacedTopic[] = [
     ...repairing('retest'),

@@ -55,13 +55,12 @@ function subjectWork(
     const practice = topic.hasPractice ? PRACTICE_TEST.minutes * effort * clamp(weight, 0.5, 2) : 0;
     const minutes = sumOf(toWatch, ({ durationSec }) => durationSec / 60) + practice;
 
-    return {
-      ...standing,
+    return Object.assign(standing, {
       weight,
       position: ratio(order, weights.length),
       minutes: coveredByDawn ? 0 : minutes,
       covered: known || watched,
-    };
+    });
   });
 }
 

@@ -35,15 +35,16 @@ export function chaptersOf(subjects: readonly Subject[]): PlacedChapter[] {
 
 /** Every topic of those subjects, in syllabus order. */
 export function topicsOf(subjects: readonly Subject[]): PlacedTopic[] {
-  return chaptersOf(subjects).flatMap((place) =>
-    place.chapter.topics.map((topic) => ({ ...place, topic })),
+  // Fields are named, since on this hot path a spread costs several times as much.
+  return chaptersOf(subjects).flatMap(({ subject, chapter }) =>
+    chapter.topics.map((topic) => ({ subject, chapter, topic })),
   );
 }
 
 export function indexSyllabus({ subjects }: Syllabus): SyllabusIndex {
   const topics = topicsOf(subjects);
-  const lessons = topics.flatMap((place) =>
-    place.topic.lessons.map((lesson) => ({ ...place, lesson })),
+  const lessons = topics.flatMap(({ subject, chapter, topic }) =>
+    topic.lessons.map((lesson) => ({ subject, chapter, topic, lesson })),
   );
   return {
     subjects: new Map(subjects.map((subject) => [subject.id, subject])),

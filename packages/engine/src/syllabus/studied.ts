@@ -18,12 +18,15 @@ export function isStudied(topic: Topic, progress: Progress): boolean {
 }
 
 export function standingOf(place: PlacedTopic, progress: Progress): TopicStanding {
-  const { mastery = 0, answers = 0 } = progress.topics[place.topic.id] ?? {};
+  const { subject, chapter, topic } = place;
+  const { mastery = 0, answers = 0 } = progress.topics[topic.id] ?? {};
   return {
-    ...place,
+    subject,
+    chapter,
+    topic,
     mastery,
     answers,
-    hasCompletedLesson: hasCompletedLesson(place.topic, progress),
+    hasCompletedLesson: hasCompletedLesson(topic, progress),
   };
 }
 
