@@ -52,7 +52,7 @@ export function PracticeQuestion({ title, run, turn, picked, onNext }: Props): R
   const work: Work = saved?.turn === turn ? saved : { turn, response: '' };
   const { response, hinted = false, isUnreadable, outcome } = work;
   const { question } = picked;
-  // The verdict is painted first, and the longer teaching a frame later.
+  // The mark on the answer is painted first, and the words about it straight after.
   const isTeaching = useDeferredValue(outcome) === outcome && !!outcome;
 
   useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [turn]);
@@ -62,7 +62,7 @@ export function PracticeQuestion({ title, run, turn, picked, onNext }: Props): R
   }, [isTeaching, run]);
 
   function check(): void {
-    if (response === '') return;
+    if (response === '' || outcome) return;
     const verdict = markResponse(question, response);
     if (verdict === 'unreadable') return setWork({ ...work, isUnreadable: true });
     feel(verdict === 'correct');
@@ -99,7 +99,7 @@ export function PracticeQuestion({ title, run, turn, picked, onNext }: Props): R
         )
       }
       footer={
-        outcome ? (
+        isTeaching ? (
           <FeedbackBar {...{ question, response, outcome, turn, hinted, onNext }} />
         ) : (
           <AnswerBar

@@ -1,6 +1,6 @@
 import type { Picked, Reason } from '@study/engine';
 import type { Question } from '@study/shared';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Stack, Text, type IconName } from '@/components';
 import { useCourse } from '@/features/study';
@@ -17,7 +17,7 @@ const ICONS: Record<Reason['kind'], IconName> = {
 };
 
 /** Why this question was chosen. */
-export function ReasonLine({
+export const ReasonLine = memo(function ReasonLine({
   picked: { question, reason },
 }: {
   picked: Picked<Question>;
@@ -38,4 +38,4 @@ export function ReasonLine({
       </Stack>
     </Stack>
   );
-}
+});
