@@ -14,7 +14,10 @@ async function typesetAndKeep(runtime: Runtime, db: Db, ids: string[]): Promise<
   const made = rows.map(finishQuestion);
   const finished = made.map(({ question }) => question);
 
-  await keepImageSources(db, made.flatMap(({ images }) => images));
+  await keepImageSources(
+    db,
+    made.flatMap(({ images }) => images),
+  );
   // A row that is locked is being finished by another request, with the same result.
   await db.execute(sql`
     update ${questions} set finished = made.question

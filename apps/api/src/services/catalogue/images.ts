@@ -44,7 +44,10 @@ export async function ensureImage(runtime: Runtime, name: string): Promise<void>
 
   const underWay = drawing(runtime);
   if (!underWay.has(name)) {
-    underWay.set(name, draw(runtime, name).finally(() => underWay.delete(name)));
+    underWay.set(
+      name,
+      draw(runtime, name).finally(() => underWay.delete(name)),
+    );
   }
   await underWay.get(name);
 }
