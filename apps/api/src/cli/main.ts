@@ -1,16 +1,21 @@
 import { Command } from 'commander';
 import { addLibraryPreview } from '#cli/library-preview';
+import { addLibraryPublish } from '#cli/library-publish';
 import { addLibraryRender } from '#cli/library-render';
+import { addRole } from '#cli/role';
+import { addServe } from '#cli/serve';
 
 // Each command is declared in a file of its own, and imports what it runs only inside its action,
 // so that no command waits for another's code to load.
 
 const program = new Command('pnpm study').description('Run the server and manage its content.');
-export const library = program
+const library = program
   .command('library')
   .description('Check, preview, render and publish the library.');
 
-// One line a command file: addSomeCommand(program) or addSomeCommand(library).
+addServe(program);
+addRole(program);
+addLibraryPublish(library);
 addLibraryPreview(library);
 addLibraryRender(library);
 

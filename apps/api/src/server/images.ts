@@ -6,6 +6,10 @@ export const imageRoute: RawRoute = {
   prefix: '/images/',
   async handle(call) {
     await ensureImage(call.runtime, call.rest);
-    await sendFile(call, call.rest, { root: imageFolder(call.runtime), maxAge: '1y', immutable: true });
+    await sendFile(call, call.rest, {
+      root: imageFolder(call.runtime),
+      maxAge: '1y',
+      immutable: true,
+    });
   },
 };

@@ -6,7 +6,7 @@ import {
   videoAssets,
   type Transaction,
 } from '@study/db';
-import { and, eq, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
 import { anyOf } from '#lib/any-of';
 import type { Runtime } from '#lib/runtime';
 import { markCatalogueChanged } from '#services/catalogue/revision';
@@ -15,7 +15,7 @@ import { upsert, type CatalogueTable, type RowOf } from '#services/catalogue/ups
 /** Once an editor has touched a record, the library leaves it alone. */
 export type Author = 'editor' | 'library';
 
-type Publishable = CatalogueTable & { published: CatalogueTable['id'] };
+export type Publishable = CatalogueTable & { published: CatalogueTable['id'] };
 
 /** One transaction's changes to the catalogue. Every change, by anyone, comes through here. */
 export class CatalogueEdit {
@@ -25,7 +25,8 @@ export class CatalogueEdit {
   constructor(
     readonly tx: Transaction,
     private readonly author: Author,
-    private readonly protectedIds: ReadonlySet<string>,
+    /** What editors have touched. Known only when the author is the library. */
+    readonly protectedIds: ReadonlySet<string>,
   ) {}
 
   /** Adds or updates records in place: nodes (parents first), notes or mock tests. */
@@ -66,15 +67,32 @@ export class CatalogueEdit {
     await this.retire(anyOf(questions.familyId, written));
   }
 
-  /** A question's content never changes. A new id in a family retires the family's other rows. */
+  /** A question's content never changes. A written one with a new id retires its earlier forms. */
   async saveQuestions(rows: RowOf<typeof questions>[]): Promise<void> {
     const allowed = await this.claim(rows, (row) => row.familyId);
     const written = new Set(
-      this.counted(await upsert(this.tx, questions, allowed, ['published', 'retired'])),
+      this.counted(await upsert(this.tx, questions, allowed, ['published', 'retired', 'examOnly'])),
     );
     const families = allowed.filter(({ id }) => written.has(id)).map((row) => row.familyId);
     const ids = allowed.map(({ id }) => id);
-    await this.retire(and(anyOf(questions.familyId, families), not(anyOf(questions.id, ids))));
+    await this.retire(
+      and(
+        anyOf(questions.familyId, families),
+        isNull(questions.seed),
+        not(anyOf(questions.id, ids)),
+      ),
+    );
+  }
+
+  /** Takes questions out of use. The attempts that hold them keep them. */
+  async retireQuestions(rows: { id: string; familyId: string }[]): Promise<void> {
+    const allowed = this.counted(await this.claim(rows, (row) => row.familyId));
+    await this.retire(
+      anyOf(
+        questions.id,
+        allowed.map(({ id }) => id),
+      ),
+    );
   }
 
   /** Hides records and keeps every child's history. Questions are named by their family. */
