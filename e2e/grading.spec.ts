@@ -1,5 +1,6 @@
 import { getSitting } from '@study/shared';
 import { expect, test } from './support/fixtures';
+import { button } from './support/practice';
 
 test('acceptance 6: a teacher’s 6 out of 5 is rejected, and 4 grades the mock', async ({
   page,
@@ -17,8 +18,8 @@ test('acceptance 6: a teacher’s 6 out of 5 is rejected, and 4 grades the mock'
 
   await openApp(child, { path: `exams/${attemptId}` });
   await page.getByRole('textbox', { name: 'Your answer' }).fill('2, 3 and 5');
-  await page.getByRole('button', { name: 'Finish', exact: true }).click();
-  await page.getByRole('button', { name: 'Submit', exact: true }).click();
+  await button(page, 'Finish').click();
+  await button(page, 'Submit').click();
   await expect(page.getByText('Nothing is marked yet')).toBeVisible();
   expect(await status()).toBe('grading');
 

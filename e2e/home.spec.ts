@@ -3,6 +3,7 @@ import type { StandIn, TestChild } from '@study/api/test';
 import { addDays, dayOf, getProgress, HOUR_MS, MINUTE_MS } from '@study/shared';
 import { expect, test } from './support/fixtures';
 import { answerAll } from './support/history';
+import { practise } from './support/practice';
 import { setUpProfile, signUp } from './support/sign-in';
 
 const readBlock = (page: Page) => page.getByRole('button', { name: /^Read/ });
@@ -44,8 +45,7 @@ test('acceptance 10: the gauge has no number at 19 answers, and has one after th
   await expect(page.getByText('Not enough data')).toBeVisible();
 
   await page.getByRole('button', { name: 'Adaptive practice' }).click();
-  await page.getByRole('radio').first().click();
-  await page.getByRole('button', { name: 'Check' }).click();
+  await practise(page, ['right']);
   await page.getByRole('button', { name: /^(Back|Close)$/ }).click();
 
   // Twenty right answers in the only topic give all 50 points for mastery, and there is nothing else.

@@ -19,9 +19,9 @@ function Change({ now, before }: { now: number; before: number }): ReactNode {
   const points = percentOf(now) - percentOf(before);
   if (points === 0) return null;
   return points > 0 ? (
-    <Tag tone="good" icon="trendUp" label={t('analytics.trends.up', { points })} />
+    <Tag tone="good" icon="trendUp" label={t('analytics.trends.up', { count: points })} />
   ) : (
-    <Tag tone="warn" icon="trendDown" label={t('analytics.trends.down', { points: -points })} />
+    <Tag tone="warn" icon="trendDown" label={t('analytics.trends.down', { count: -points })} />
   );
 }
 

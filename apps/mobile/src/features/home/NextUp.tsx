@@ -79,12 +79,12 @@ export function NextUp({ next, progress }: Props): ReactNode {
   const navigation = useStudentNavigation();
   if (next.kind === 'test') return <TestCard next={next} progress={progress} />;
 
-  const { lesson, subject, reason } = next;
+  const { lesson, topic, subject, reason } = next;
   const seconds = watchedSeconds(progress.lessons[lesson.id]?.watched ?? []);
   return (
     <ContinueCard
       lesson={lesson}
-      detail={subject.title}
+      detail={topic.title === lesson.title ? subject.title : `${subject.title} · ${topic.title}`}
       badge={t(`home.next.${seconds > 0 ? 'continue' : reason}`)}
       progress={seconds / lesson.durationSec}
       onPress={() => navigation.navigate('Player', { lessonId: lesson.id })}

@@ -41,7 +41,9 @@ export const analytics = {
     hours: '{{hours, number}} h {{minutes, number}} min',
     answers_one: 'From {{count}} answer',
     answers_other: 'From {{count}} answers',
-    up: 'Up {{points, number}} points from last week',
-    down: 'Down {{points, number}} points from last week',
+    up_one: 'Up {{count}} point from last week',
+    up_other: 'Up {{count}} points from last week',
+    down_one: 'Down {{count}} point from last week',
+    down_other: 'Down {{count}} points from last week',
   },
 } as const;
