@@ -41,7 +41,7 @@ const NAMED = [
   'pow',
 ] as const;
 const FUNCTIONS = new Map<string, (a: number, b: number) => number>([
-  ...NAMED.map((name) => [name, Math[name]] as const),
+  ...NAMED.map((name) => [name, Math[name].bind(Math)] as const),
   ['ln', Math.log],
   ['log', Math.log],
   ['add', (a, b) => a + b],

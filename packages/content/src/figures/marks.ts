@@ -23,7 +23,7 @@ interface AngleStyle {
 }
 
 /** The angle at `corner`, as the bearing where it starts and its size, anticlockwise. */
-export function angleAt(
+function angleAt(
   a: Point,
   corner: Point,
   b: Point,

@@ -10,7 +10,7 @@ import { area, label, measure, numbered, part, spot, stroke, tinted } from '../s
 const CAPACITIES = [2, 8, 8, 2];
 const NUCLEUS = { weight: 'bold', size: 16 } as const;
 
-export function shellsOf(electrons: number): number[] {
+function shellsOf(electrons: number): number[] {
   const filled = CAPACITIES.map((room, index) =>
     Math.min(room, electrons - sum(CAPACITIES.slice(0, index))),
   );

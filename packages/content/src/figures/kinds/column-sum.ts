@@ -16,13 +16,10 @@ const decimalsOf = (value: number): number => String(value).split('.')[1]?.lengt
 const cell = (place: number, row: number): Point => [-place * COLUMN, row * ROW];
 
 /** What is written small above each place, from the ones up: a carry, or the digit after regrouping. */
-export function workingMarks(
-  operation: keyof typeof SIGNS,
-  values: number[],
-): (number | undefined)[] {
+function workingMarks(operation: keyof typeof SIGNS, values: number[]): (number | undefined)[] {
   const [first = 0, second = 0] = values;
   let passed = 0;
-  return times(lengthOf(Math.max(...values)), (place) => {
+  return times(lengthOf(Math.max(...values)) + 1, (place) => {
     const received = passed;
     if (operation === 'subtract') {
       const left = digitOf(first, place) - received;

@@ -31,7 +31,7 @@ const CONVERGENCE = {
 };
 
 /** By the lens and mirror formulae. `v` is Cartesian: light comes from the left, and right is positive. */
-export function imageOf(
+function imageOf(
   name: Device,
   focal: number,
   distance: number,

@@ -78,7 +78,7 @@ const BODIES = {
 } satisfies Record<string, Body>;
 
 /** By Snell's law. `facing` is the normal on the ray's side; past the critical angle, the ray reflects. */
-export function bendRay(ray: Point, facing: Point, ratio: number): Point {
+function bendRay(ray: Point, facing: Point, ratio: number): Point {
   const cosine = -dot(ray, facing);
   const squared = 1 - ratio ** 2 * (1 - cosine ** 2);
   if (!(squared >= 0)) return move(ray, facing, 2 * cosine);
@@ -164,7 +164,8 @@ export const refraction = defineKind(
       shapes: [
         part(
           'body',
-          area(polygon(body.corners), {
+          // The denser medium is the tinted one.
+          area(polygon(name === 'surface' && index < 1 ? block(-REACH) : body.corners), {
             fill: TONES.blue.tint,
             stroke: body.isClosed ? TONES.blue.line : undefined,
           }),

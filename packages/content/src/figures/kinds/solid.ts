@@ -43,7 +43,7 @@ interface Drawn {
 }
 
 const hidden = (path: string, tone: Tone): Shapes =>
-  stroke(path, { stroke: tone.line, width: 1.2, dashed: true, behind: true });
+  stroke(path, { stroke: tone.line, width: 1.2, dashed: true });
 const rim = (y: number, radius: number, from: number, to: number): string =>
   arc([0, y], radius, from, to, SQUASH);
 const continued = (path: string): string => path.replace('M', 'L');
@@ -68,7 +68,7 @@ function tapering(topRadius: number, height: number, tone: Tone): Drawn {
       ...(topRadius > 0 && { 'top-radius': spoke(-height, topRadius) }),
       ...(topRadius === RADIUS
         ? { height: edge }
-        : { height: { from: [0, 0], to: [0, -0.999 * height], side: LEFT }, slant: edge }),
+        : { height: { from: [0, 0], to: [0, -height], side: LEFT }, slant: edge }),
     },
   };
 }
@@ -137,7 +137,7 @@ function build({ shape }: Body, height: number, tone: Tone): Drawn {
   }[shape]();
 }
 
-function dimensions(given: Body, { measures }: Drawn): Shapes {
+function dimensions(given: Body, { measures }: Drawn, tone: Tone): Shapes {
   const ink = toneOf('red').line;
   const names = ['length', 'breadth', 'height', 'radius', 'top-radius', 'slant'] as const;
   return names.map((name) => {
@@ -158,6 +158,7 @@ function dimensions(given: Body, { measures }: Drawn): Shapes {
         weight: 'bold',
         colour: ink,
         movable: true,
+        plate: name === 'radius' || name === 'height' ? tone.tint : undefined,
       }),
     );
   });
@@ -175,10 +176,11 @@ export const solid = defineKind(
     let level = 0;
     const bodies = (stacked ? of.toReversed() : of).map((given) => {
       const order = of.indexOf(given);
-      const drawn = build(given, stacked ? 85 : 125, toneOf(given.colour, order && order + 1));
+      const tone = toneOf(given.colour, order && order + 1);
+      const drawn = build(given, stacked ? 85 : 125, tone);
       const lift: Point = [0, stacked ? -level : 0];
       level += drawn.height;
-      return [drawn.shapes, dimensions(given, drawn)].map((shapes) =>
+      return [drawn.shapes, dimensions(given, drawn, tone)].map((shapes) =>
         part(`solid-${order + 1}`, shift(lift, shapes)),
       );
     });

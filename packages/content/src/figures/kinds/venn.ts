@@ -123,19 +123,22 @@ export const venn = defineKind(
           'shade',
           shade.map((name) => area(outlineOf(name), { fill: PALETTE.sun })),
         ),
-        plan.sets.map(({ name, side }, index) => {
-          const tone = toneOf(undefined, index);
-          return part(
-            `set-${index + 1}`,
-            stroke(outlines[index] ?? '', {
-              stroke: tone.line,
-              width: 2.5,
-              fill: shade.length > 0 ? undefined : tone.fill,
-              opacity: 0.3,
-            }),
-            label(sets[index], name, { side, gap: 3, weight: 'bold', colour: tone.line }),
-          );
-        }),
+        // Last set first, so that an outer set's tint does not wash over the one inside it.
+        plan.sets
+          .map(({ name, side }, index) => {
+            const tone = toneOf(undefined, index);
+            return part(
+              `set-${index + 1}`,
+              stroke(outlines[index] ?? '', {
+                stroke: tone.line,
+                width: 2.5,
+                fill: shade.length > 0 ? undefined : tone.fill,
+                opacity: 0.3,
+              }),
+              label(sets[index], name, { side, gap: 3, weight: 'bold', colour: tone.line }),
+            );
+          })
+          .toReversed(),
         Object.entries(regions).map(([name, words]) =>
           part(
             name,
