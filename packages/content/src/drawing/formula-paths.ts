@@ -25,7 +25,7 @@ export function paintFormula(ctx: Canvas2D, svg: LiteElement, colour: string): v
 
 function paint(ctx: Canvas2D, node: LiteElement): void {
   if (node.kind === '#text') return;
-  const attributes = node.attributes;
+  const attributes: Attributes = node.attributes;
   ctx.save();
   transform(ctx, attributes.transform);
   const { fill } = attributes;
