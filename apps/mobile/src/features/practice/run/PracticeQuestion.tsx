@@ -1,7 +1,14 @@
 import { markResponse, type Picked } from '@study/engine';
 import type { Question } from '@study/shared';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useRef,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Platform,
@@ -10,6 +17,7 @@ import {
   type ScrollView,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import { Screen, Stack, Tag, useAudience } from '@/components';
 import { Explanation, QuestionView, ReportMistake } from '@/features/questions';
 import { Stars } from '../Stars';
@@ -42,31 +50,48 @@ function feel(correct: boolean): void {
   notificationAsync(correct ? Success : Warning).catch(() => undefined);
 }
 
+type MarkedProps = ComponentProps<typeof QuestionView> & {
+  checkedTurn: StoreApi<number | null>;
+  turn: number;
+};
+
+/** Shows the mark without redrawing the screen around it, which follows with the explanation. */
+function MarkedAtOnce({ checkedTurn, turn, answerKey, ...view }: MarkedProps): ReactNode {
+  return (
+    <QuestionView {...view} answerKey={useStore(checkedTurn) === turn ? answerKey : undefined} />
+  );
+}
+
 export function PracticeQuestion({ title, run, turn, picked, onNext }: Props): ReactNode {
   const { t } = useTranslation();
   const isEarly = useAudience() === 'early';
   const animated = !useReducedMotion();
   const { height } = useWindowDimensions();
   const scroll = useRef<ScrollView>(null);
+  const [checkedTurn] = useState(() => createStore<number | null>(() => null));
   const [saved, setWork] = useState<Work>();
   const work: Work = saved?.turn === turn ? saved : { turn, response: '' };
   const { response, hinted = false, isUnreadable, outcome } = work;
   const { question } = picked;
-  // The mark on the answer is painted first, and the words about it straight after.
-  const isTeaching = useDeferredValue(outcome) === outcome && !!outcome;
 
   useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [turn]);
   // While the child reads the feedback. A failure leaves the run on the packs that it has.
   useEffect(() => {
-    if (isTeaching) run.stock().catch(() => undefined);
-  }, [isTeaching, run]);
+    if (outcome) run.stock().catch(() => undefined);
+  }, [outcome, run]);
+
+  function amend(changes: Partial<Work>): void {
+    if (checkedTurn.getState() !== turn) setWork({ ...work, ...changes });
+  }
 
   function check(): void {
-    if (response === '' || outcome) return;
+    if (response === '' || checkedTurn.getState() === turn) return;
     const verdict = markResponse(question, response);
-    if (verdict === 'unreadable') return setWork({ ...work, isUnreadable: true });
+    if (verdict === 'unreadable') return amend({ isUnreadable: true });
     feel(verdict === 'correct');
-    setWork({ ...work, outcome: run.answer(question, response, verdict === 'correct', hinted) });
+    checkedTurn.setState(turn);
+    const answered = run.answer(question, response, verdict === 'correct', hinted);
+    startTransition(() => setWork({ ...work, outcome: answered }));
   }
 
   /** Scrolls only as far as it must, so that the question stays in view where it can. */
@@ -99,33 +124,31 @@ export function PracticeQuestion({ title, run, turn, picked, onNext }: Props): R
         )
       }
       footer={
-        isTeaching ? (
+        outcome ? (
           <FeedbackBar {...{ question, response, outcome, turn, hinted, onNext }} />
         ) : (
           <AnswerBar
-            onHint={
-              question.hint.length > 0 && !hinted
-                ? () => setWork({ ...work, hinted: true })
-                : undefined
-            }
+            onHint={question.hint.length > 0 && !hinted ? () => amend({ hinted: true }) : undefined}
             onSkip={() => onNext()}
             onCheck={response === '' ? undefined : check}
           />
         )
       }
     >
-      <QuestionView
+      <MarkedAtOnce
+        checkedTurn={checkedTurn}
+        turn={turn}
         key={turn}
         question={question}
         response={response}
-        onChange={(changed) => setWork({ ...work, response: changed, isUnreadable: false })}
+        onChange={(changed) => amend({ response: changed, isUnreadable: false })}
         onSubmit={outcome ? () => onNext() : check}
         isUnreadable={isUnreadable}
-        answerKey={outcome && question.answerKey}
+        answerKey={question.answerKey}
       >
         {hinted && !outcome && <HintCard question={question} />}
-      </QuestionView>
-      {isTeaching && (
+      </MarkedAtOnce>
+      {outcome && (
         <Stack onLayout={showTeaching}>
           {outcome.moment && <CoachCard moment={outcome.moment} run={run} question={question} />}
           <Explanation question={question} response={response} />
