@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { slugSchema, textSchema, titleSchema, topicIdSchema, uniqueBy } from '../library/fields';
 import { questionSourceSchema } from '../questions/source';
 
-export const SLOT_KINDS = ['mcq', 'assertion', 'numeric', 'objective', 'written', 'case'] as const;
-export type SlotKind = (typeof SLOT_KINDS)[number];
+const SLOT_KINDS = ['mcq', 'assertion', 'numeric', 'objective', 'written', 'case'] as const;
+type SlotKind = (typeof SLOT_KINDS)[number];
 
 /** A place in a paper for one question or one case. */
 export interface Slot {
