@@ -1,7 +1,7 @@
 import { BANDS, type Band } from '@study/shared';
 
 /** The difficulties that each band asks. */
-export const BAND_DIFFICULTIES: Record<Band, readonly number[]> = {
+const BAND_DIFFICULTIES: Record<Band, readonly number[]> = {
   easy: [1, 2],
   medium: [3],
   hard: [4, 5],

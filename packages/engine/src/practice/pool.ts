@@ -14,6 +14,11 @@ export function lastSeen(
   return now - seenAt < NO_REPEAT_DAYS * DAY_MS ? seenAt : 0;
 }
 
+function precedes(ranks: number[], others: number[]): boolean {
+  const at = ranks.findIndex((rank, index) => rank !== others[index]);
+  return (ranks[at] ?? 0) < (others[at] ?? 0);
+}
+
 /** The item with the lowest ranks. An earlier rank outweighs all later ones, and chance breaks ties. */
 export function bestOf<T>(
   items: readonly T[],
@@ -23,9 +28,7 @@ export function bestOf<T>(
   let best: { item: T; ranks: number[] } | undefined;
   for (const item of items) {
     const ranks = [...ranksOf(item), random()];
-    const toBeat = best?.ranks ?? [];
-    const lead = ranks.map((rank, at) => rank - (toBeat[at] ?? Infinity)).find((gap) => gap !== 0);
-    if (lead !== undefined && lead < 0) best = { item, ranks };
+    if (!best || precedes(ranks, best.ranks)) best = { item, ranks };
   }
   return best?.item;
 }

@@ -1,4 +1,3 @@
-export { AdaptivePracticeCard, NotebookCard, QuickCheckCard } from './EntryCards';
 export { Notebook } from './Notebook';
 export { PackKeeper } from './packs/PackKeeper';
 export { PracticeRun } from './run/PracticeRun';

@@ -1,7 +1,6 @@
 export const practice = {
   adaptive: 'Adaptive practice',
   adaptiveEarly: 'Let’s practise',
-  adaptiveDetail: 'Questions picked for you, from your weak topics',
   practise: 'Practise',
   practiseDetail: 'As many questions as you like, with hints',
   mastery: 'Mastery',
