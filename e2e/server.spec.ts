@@ -1,4 +1,4 @@
-import { getAccount, requestSignInCode, verifySignInCode } from '@study/shared';
+import { getAccount, LIMITS, requestSignInCode, verifySignInCode } from '@study/shared';
 import { expect, test, TEST_CODE } from './support/fixtures';
 
 test("Next's build of the routes shares the server's database and clock", async ({ server }) => {
@@ -22,4 +22,21 @@ test("Next's build of the routes shares the server's database and clock", async 
 test('an unknown address gets the one error shape', async ({ page }) => {
   const reply = await page.goto('/no/such/call');
   expect(await reply?.json()).toMatchObject({ error: { code: 'NOT_FOUND' } });
+});
+
+test('a large request that is refused leaves its connection usable', async ({ server }) => {
+  const child = await server.make.student();
+  const path = `/profiles/${child.profile.id}/sync`;
+  const text = ' '.repeat(2 * LIMITS.requestBodyBytes);
+  const init = { method: 'POST', headers: { 'content-type': 'application/json' }, duplex: 'half' };
+
+  for (const [caller, status] of [
+    [server.signedOut, 401],
+    [child, 413],
+  ] as const) {
+    for (const body of [text, new Blob([text]).stream()]) {
+      expect((await caller.fetch(path, { ...init, body })).status).toBe(status);
+      for (let again = 0; again < 3; again++) await child.call(getAccount);
+    }
+  }
 });

@@ -38,5 +38,8 @@ export function readConfig(env: Record<string, string | undefined> = process.env
     Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
   );
   if (!parsed.success) throw new Error(`A setting is wrong:\n${z.prettifyError(parsed.error)}`);
+  if (parsed.data.SMTP_URL && !parsed.data.MAIL_FROM) {
+    throw new Error('A setting is missing: SMTP_URL needs MAIL_FROM, the address that sends.');
+  }
   return parsed.data;
 }

@@ -19,7 +19,9 @@ async function readText(request: Request): Promise<string> {
   checkSize(Number(request.headers.get('content-length')));
   const chunks: Uint8Array[] = [];
   let bytes = 0;
-  for await (const chunk of (request.body ?? []) as AsyncIterable<Uint8Array>) {
+  // Cancelling the stream would cut the connection before the refusal reached the caller.
+  const body = request.body?.values({ preventCancel: true }) ?? [];
+  for await (const chunk of body as AsyncIterable<Uint8Array>) {
     checkSize((bytes += chunk.length));
     chunks.push(chunk);
   }

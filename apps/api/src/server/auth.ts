@@ -92,6 +92,8 @@ export function createAuth(runtime: Runtime, overrides: AuthOverrides): Auth {
 
     async signInWithGoogle(token) {
       const refusal = new ApiError('INVALID', 'Google did not confirm that sign-in. Try again.');
+      // better-auth checks too, but would take Google's being out of reach for a bad token.
+      if (!(await isGoogleToken(token))) throw refusal;
       try {
         const result = await api.signInSocial({ body: { provider: 'google', idToken: { token } } });
         if ('token' in result && result.token) return result.token;

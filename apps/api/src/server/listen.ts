@@ -66,11 +66,18 @@ function sendError({ logger, clock }: Runtime, response: ServerResponse, error: 
     .end(JSON.stringify(body));
 }
 
+/** A refusal can leave a body half read, which would block the connection's next request. */
+function discardRest(request: IncomingMessage): void {
+  if (!request.complete)
+    request.unpipe().removeAllListeners('data').removeAllListeners('readable').resume();
+}
+
 export async function listen(runtime: Runtime, routes: Routes): Promise<Listening> {
   const route = router(runtime, routes);
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) => {
     response.setHeader('x-content-type-options', 'nosniff');
     response.setHeader('referrer-policy', 'no-referrer');
+    response.once('finish', () => discardRest(request));
     compress(request, response, () => {
       route(request, response).catch((error: unknown) => sendError(runtime, response, error));
     });

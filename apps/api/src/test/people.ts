@@ -4,7 +4,6 @@ import type { Profile, Role, SyncItem } from '@study/shared';
 import { syncOutbox } from '@study/shared';
 import type { Runtime } from '#lib/runtime';
 import { issueToken } from '#lib/tokens';
-import { SESSION_LIFETIME_MS } from '#services/accounts/sessions';
 import { addProfile, changeProfile } from '#services/profiles/profiles';
 import { createClient } from '#test/client';
 
@@ -15,10 +14,10 @@ type Unstamped<Item> = Item extends SyncItem
 export function peopleFixtures(runtime: () => Runtime, url: string) {
   /** A signed-in user. Its token is made afresh for each call, so moving the clock keeps it in. */
   async function user(role: Role | null, subjectKeys: string[] = []) {
-    const { db, clock } = runtime();
+    const { db } = runtime();
     const [userId, sessionId, refreshToken] = [randomUUID(), randomUUID(), randomUUID()];
     const email = `${role ?? 'new'}-${userId.slice(0, 8)}@example.com`;
-    const expiresAt = new Date(clock.now() + SESSION_LIFETIME_MS);
+    const expiresAt = new Date('2200-01-01');
     await db.insert(users).values({ id: userId, email, emailVerified: true, role, subjectKeys });
     await db.insert(sessions).values({ id: sessionId, userId, token: refreshToken, expiresAt });
     const token = () => issueToken(runtime(), sessionId);

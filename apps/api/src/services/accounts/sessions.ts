@@ -7,7 +7,7 @@ import type { Runtime } from '#lib/runtime';
 import { issueToken } from '#lib/tokens';
 
 /** A device that is not used for this long must sign in again. It outlasts the summer holidays. */
-export const SESSION_LIFETIME_MS = 90 * DAY_MS;
+const SESSION_LIFETIME_MS = 90 * DAY_MS;
 
 async function extend(
   runtime: Runtime,

@@ -1,0 +1,34 @@
+import * as api from '@study/shared';
+import { accessCase, asChild } from '#test/access/case';
+import type { StandIn } from '#test/stand-in';
+
+async function withTopic({ make }: StandIn) {
+  const { topic } = await make.branch();
+  await make.questions(topic, 10);
+  return { owner: await make.family(), topic };
+}
+
+export const STUDY_CASES = [
+  accessCase(api.getSyllabus, asChild),
+  accessCase(api.getProgress, asChild),
+  accessCase(api.syncOutbox, async ({ make }) => ({
+    owner: await make.family(),
+    input: { body: { items: [] } },
+  })),
+  accessCase(api.getNotes, async (server) => {
+    const { owner, topic } = await withTopic(server);
+    return { owner, input: { nodeId: topic.id } };
+  }),
+  accessCase(api.openLesson, async (server) => {
+    const { owner, topic } = await withTopic(server);
+    return { owner, input: { lessonId: (await server.make.lesson(topic)).id } };
+  }),
+  accessCase(api.fetchPacks, async (server) => {
+    const { owner, topic } = await withTopic(server);
+    return { owner, input: { body: { topicIds: [topic.id] } } };
+  }),
+  accessCase(api.startTest, async (server) => {
+    const { owner, topic } = await withTopic(server);
+    return { owner, input: { body: { kind: 'practiceTest' as const, refId: topic.id } } };
+  }),
+];
