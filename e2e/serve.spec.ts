@@ -13,7 +13,12 @@ const STUDY = ['--import', 'tsx', inProject('apps/api/src/cli/main.ts')];
 test('the operator starts the server, works through it, and stops it', async ({ request }) => {
   test.slow();
   const root = mkdtempSync(join(tmpdir(), 'study-serve-'));
-  const env = { PATH: process.env.PATH, DATA_DIR: join(root, 'data'), PORT: '0' };
+  const env = {
+    NODE_ENV: 'production' as const,
+    PATH: process.env.PATH,
+    DATA_DIR: join(root, 'data'),
+    PORT: '0',
+  };
   const study = async (args: string[], settings = {}) =>
     (await promisify(execFile)('node', [...STUDY, ...args], { env: { ...env, ...settings } }))
       .stdout;

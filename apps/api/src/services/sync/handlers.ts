@@ -7,7 +7,7 @@ import { storeMistakeReports } from '#services/progress/mistake-reports';
 import { storeStudyTime } from '#services/progress/study-time';
 import type { SyncHandler } from '#services/sync/types';
 
-export const SYNC_HANDLERS: { [Kind in SyncItem['kind']]?: SyncHandler<Kind> } = {
+export const SYNC_HANDLERS: { [Kind in SyncItem['kind']]: SyncHandler<Kind> } = {
   lessonProgress: storeLessonProgress,
   mockSave: storeMockSaves,
   answer: storeAnswers,

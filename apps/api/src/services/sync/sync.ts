@@ -1,6 +1,6 @@
 import type { Profile, ResponseOf, SyncItem, syncOutbox } from '@study/shared';
 import { syncItemSchema } from '@study/shared';
-import { ApiError, invalid, refusalOf } from '#lib/errors';
+import { invalid, refusalOf, type ApiError } from '#lib/errors';
 import type { Runtime } from '#lib/runtime';
 import { lockProfile } from '#services/profiles/lock';
 import { SYNC_HANDLERS } from '#services/sync/handlers';
@@ -28,8 +28,7 @@ async function store(runtime: Runtime, profile: Profile, items: SyncItem[]): Pro
       afterCommit: (work) => followUps.push(work),
     };
     for (const kind of new Set(items.map((item) => item.kind))) {
-      const handler = SYNC_HANDLERS[kind] as SyncHandler<typeof kind> | undefined;
-      if (!handler) throw new ApiError('INVALID', `This server does not take ${kind} items.`);
+      const handler = SYNC_HANDLERS[kind] as SyncHandler<typeof kind>;
       await handler(
         context,
         items.filter((item) => item.kind === kind),

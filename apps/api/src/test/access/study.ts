@@ -1,4 +1,5 @@
 import * as api from '@study/shared';
+import { SHORT_LESSON, stockVideo } from '@study/video/test';
 import { accessCase, asChild } from '#test/access/case';
 import type { StandIn } from '#test/stand-in';
 
@@ -21,7 +22,9 @@ export const STUDY_CASES = [
   }),
   accessCase(api.openLesson, async (server) => {
     const { owner, topic } = await withTopic(server);
-    return { owner, input: { lessonId: (await server.make.lesson(topic)).id } };
+    const lesson = await server.make.lesson(topic, { script: SHORT_LESSON });
+    await stockVideo(server.runtime.videos, lesson.videoAssetId, 300);
+    return { owner, input: { lessonId: lesson.id } };
   }),
   accessCase(api.fetchPacks, async (server) => {
     const { owner, topic } = await withTopic(server);
