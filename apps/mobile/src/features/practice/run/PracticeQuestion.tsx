@@ -1,14 +1,7 @@
 import { markResponse, type Picked } from '@study/engine';
 import type { Question } from '@study/shared';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import {
-  startTransition,
-  useEffect,
-  useRef,
-  useState,
-  type ComponentProps,
-  type ReactNode,
-} from 'react';
+import { useEffect, useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Platform,
@@ -48,6 +41,10 @@ function feel(correct: boolean): void {
   if (Platform.OS === 'web') return;
   const { Success, Warning } = NotificationFeedbackType;
   notificationAsync(correct ? Success : Warning).catch(() => undefined);
+}
+
+function afterPaint(work: () => void): void {
+  requestAnimationFrame(() => setTimeout(work));
 }
 
 type MarkedProps = ComponentProps<typeof QuestionView> & {
@@ -90,8 +87,9 @@ export function PracticeQuestion({ title, run, turn, picked, onNext }: Props): R
     if (verdict === 'unreadable') return amend({ isUnreadable: true });
     feel(verdict === 'correct');
     checkedTurn.setState(turn);
-    const answered = run.answer(question, response, verdict === 'correct', hinted);
-    startTransition(() => setWork({ ...work, outcome: answered }));
+    afterPaint(() =>
+      setWork({ ...work, outcome: run.answer(question, response, verdict === 'correct', hinted) }),
+    );
   }
 
   /** Scrolls only as far as it must, so that the question stays in view where it can. */

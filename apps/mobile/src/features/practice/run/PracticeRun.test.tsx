@@ -19,13 +19,19 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 const practice = <PracticeRun focus={{ kind: 'topic', topicId: TOPIC }} />;
-const readFeedback = () => act(() => jest.advanceTimersByTimeAsync(400));
+const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+async function check() {
+  await press('Check');
+  await wait(50);
+}
 
 async function answerInTurn(...options: string[]) {
   for (const [turn, option] of options.entries()) {
     if (turn > 0) await press('Next');
-    await press(option, 'Check');
-    await readFeedback();
+    await press(option);
+    await check();
+    await wait(400);
   }
 }
 
@@ -58,7 +64,9 @@ test('a hinted answer is right, and is followed by one like it', async () => {
 test('a double tap on Check does not skip the feedback', async () => {
   servePack(questionsOf(3));
   show(practice);
-  await press('Half', 'Check', 'Next');
+  await press('Half');
+  await check();
+  await press('Next');
   expect(screen.getByText('How to solve it')).toBeOnTheScreen();
 });
 
@@ -68,7 +76,8 @@ test('an unreadable answer is asked for again, and neither it nor a skip costs a
   await press('Skip', 'Minus', '2', 'Fraction', 'Check');
   expect(screen.getByText(/doesn’t read as one number/)).toBeOnTheScreen();
   expect(unsent()).toEqual([]);
-  await press('4', 'Check');
+  await press('4');
+  await check();
   expect(unsent()).toMatchObject([{ response: '-2/4', correct: true }]);
 });
 
