@@ -1,3 +1,4 @@
+export * from './checks';
 export * from './drawing';
 export * from './figures';
 export * from './lessons';

@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { addLibraryPreview } from '#cli/library-preview';
 import { addLibraryPublish } from '#cli/library-publish';
 import { addLibraryRender } from '#cli/library-render';
+import { addLibraryReview } from '#cli/library-review';
 import { addRole } from '#cli/role';
 import { addServe } from '#cli/serve';
 
@@ -15,6 +16,7 @@ const library = program
 
 addServe(program);
 addRole(program);
+addLibraryReview(library);
 addLibraryPublish(library);
 addLibraryPreview(library);
 addLibraryRender(library);

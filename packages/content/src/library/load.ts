@@ -30,3 +30,10 @@ export function loadLibrary(folder: string = shippedFolder()): Library {
     papers: new Shelf(join(root, 'papers'), papersSourceSchema),
   };
 }
+
+/** A mistyped path would otherwise select nothing, and pass every check. */
+export function assertPathsExist(library: Library, paths: string[] = []): void {
+  const shelves = Object.values(library).filter((part) => part instanceof Shelf);
+  const unknown = paths.find((path) => shelves.every((shelf) => shelf.select([path]).length === 0));
+  if (unknown) throw new Error(`The library has no file, folder or topic at ${unknown}.`);
+}

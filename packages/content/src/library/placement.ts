@@ -33,3 +33,9 @@ export function placeQuestion(placed: PlacedTopic, source: QuestionSource): Ques
     reservesVariants: placed.classLevel === '10' || placed.classLevel === '12',
   };
 }
+
+/** For trying a question out, apart from any board or class. */
+export function unplacedTemplate(source: QuestionSource, readAloud: boolean): QuestionTemplate {
+  const id = stableId(source.id);
+  return { source, familyId: id, nodeId: id, topicId: id, scene: null, readAloud };
+}

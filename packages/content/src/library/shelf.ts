@@ -1,6 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
-import { join, sep } from 'node:path';
+import { join, resolve, sep } from 'node:path';
 import type { z } from 'zod';
+import { LibraryError } from './problem';
 import { readSourceFile, type SourceFile } from './source-file';
 
 const EXTENSION = '.yaml';
@@ -37,5 +38,28 @@ export class Shelf<Data> {
     const file = this.opened.get(id) ?? readSourceFile(id, this.pathOf(id), this.schema);
     this.opened.set(id, file);
     return file;
+  }
+
+  /** For looking at a neighbour, whose own problems are reported in its own turn. */
+  openIfSound(id: string): SourceFile<Data> | undefined {
+    try {
+      return this.open(id);
+    } catch (error) {
+      if (error instanceof LibraryError) return undefined;
+      throw error;
+    }
+  }
+
+  /** The ids at or below any of `paths`, each a file, a folder, or an id or the start of one. */
+  select(paths?: string[]): string[] {
+    if (!paths) return this.ids;
+    const places = paths.flatMap((path) => [
+      resolve(path),
+      join(this.folder, path),
+      this.pathOf(path),
+    ]);
+    const isBelow = (file: string, place: string): boolean =>
+      (file + sep).startsWith(join(place, sep));
+    return this.ids.filter((id) => places.some((place) => isBelow(this.pathOf(id), place)));
   }
 }

@@ -1,6 +1,7 @@
 import { BOARDS, CLASS_LEVELS, subjectKeySchema, type Board, type ClassLevel } from '@study/shared';
 import { z } from 'zod';
 import { titleSchema, topicIdSchema, uniqueBy } from './fields';
+import type { Library } from './load';
 import { LibraryError } from './problem';
 import type { Shelf } from './shelf';
 
@@ -26,12 +27,31 @@ export interface SchoolClass {
   classLevel: ClassLevel;
 }
 
-/** The board and class that a file such as `cbse/10/maths` is for. */
-export function classOfFile(shelf: Shelf<unknown>, id: string): SchoolClass {
+function readClass(id: string): SchoolClass | undefined {
   const [boardName, className, ...rest] = id.split('/');
   const board = BOARDS.find((name) => name.toLowerCase() === boardName);
   const classLevel = CLASS_LEVELS.find((name) => name.toLowerCase() === className);
-  if (board && classLevel && rest.length === 1) return { board, classLevel };
+  return board && classLevel && rest.length === 1 ? { board, classLevel } : undefined;
+}
+
+/** The board and class that a file such as `cbse/10/maths` is for. */
+export function classOfFile(shelf: Shelf<unknown>, id: string): SchoolClass {
+  const schoolClass = readClass(id);
+  if (schoolClass) return schoolClass;
   const message = 'Move this file to <cbse, icse or msbshse>/<kg or 1 to 12>/<subject>.yaml.';
   throw new LibraryError([{ file: shelf.pathOf(id), line: 1, message }]);
+}
+
+/** The classes that teach each topic. */
+export function classesByTopic({ syllabuses }: Library): Map<string, ClassLevel[]> {
+  const classes = new Map<string, ClassLevel[]>();
+  for (const id of syllabuses.ids) {
+    const classLevel = readClass(id)?.classLevel;
+    const chapters = syllabuses.openIfSound(id)?.data.chapters;
+    if (!classLevel || !chapters) continue;
+    for (const topicId of chapters.flatMap(({ topics }) => topics)) {
+      classes.set(topicId, [...(classes.get(topicId) ?? []), classLevel]);
+    }
+  }
+  return classes;
 }

@@ -1,0 +1,3 @@
+export { checkLibrary } from './check-library';
+export { questionSheet } from './question-sheet';
+export { countProvisionalChapters, libraryReport, type LibraryReport } from './report';
