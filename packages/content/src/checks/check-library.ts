@@ -5,6 +5,7 @@ import type { Shelf } from '../library/shelf';
 import type { SourceFile } from '../library/source-file';
 import { classesByTopic, classOfFile } from '../library/syllabus';
 import type { TopicSource } from '../library/topic';
+import { checkPapers } from './check-papers';
 import { checkPassages } from './check-passages';
 import { checkQuestion } from './check-question';
 import { lessonPassages, notePassages } from './passages';
@@ -66,6 +67,7 @@ export function checkLibrary(
   const topics = checkShelf(library.topics, ({ id, data }) =>
     checkTopic(data, { library, id, classLevels: classes.get(id) ?? [] }, seeds),
   );
+  checkShelf(library.papers, (file) => checkPapers(file, library, seeds));
   result.problems.push(...LIBRARY_RULES.flatMap((rule) => rule(topics)));
   result.problems.sort((a, b) => a.file.localeCompare(b.file) || a.line - b.line);
   return result;

@@ -1,7 +1,8 @@
-import { ageBandOf } from '@study/shared';
+import { ageBandOf, type ClassLevel } from '@study/shared';
 import { assertPathsExist, type Library } from '../library/load';
 import { unplacedTemplate } from '../library/placement';
-import { classesByTopic } from '../library/syllabus';
+import { classesByTopic, classOfFile } from '../library/syllabus';
+import { examQuestionsOf, type ExamQuestion } from '../papers/exam-questions';
 import { mintVariant } from '../questions/mint';
 import type { QuestionRow, QuestionTemplate } from '../questions/row';
 import { writtenRow } from '../questions/written';
@@ -15,25 +16,48 @@ export interface SheetOptions {
 
 const LETTERS = 'ABCDEFGH';
 
-/** Topics' questions as numbered text for a second reader, the same with and without keys. */
+interface Sheet {
+  heading: string;
+  classLevels: ClassLevel[];
+  questions: Pick<ExamQuestion, 'source' | 'passage'>[];
+}
+
+function sheetsOf(library: Library, paths: string[]): Sheet[] {
+  const classes = classesByTopic(library);
+  const topics = library.topics.select(paths).map((id) => {
+    const { title, questions } = library.topics.open(id).data;
+    const listed = questions.map((source) => ({ source }));
+    return { heading: `${title} (${id})`, classLevels: classes.get(id) ?? [], questions: listed };
+  });
+  const papers = library.papers.select(paths).map((id) => ({
+    heading: `Exam-only questions (${id})`,
+    classLevels: [classOfFile(library.papers, id).classLevel],
+    questions: examQuestionsOf(library.papers.open(id).data),
+  }));
+  return [...topics, ...papers];
+}
+
+/** Questions as numbered text for a second reader, the same with and without keys. */
 export function questionSheet(library: Library, { paths, variants, keys }: SheetOptions): string {
   assertPathsExist(library, paths);
-  const classes = classesByTopic(library);
-  const sheets = library.topics.select(paths).map((id) => {
-    const { title, questions } = library.topics.open(id).data;
-    const readAloud = (classes.get(id) ?? []).some((level) => ageBandOf(level) === 'early');
+  const sheets = sheetsOf(library, paths).map(({ heading, classLevels, questions }) => {
+    const readAloud = classLevels.some((level) => ageBandOf(level) === 'early');
     const entries = questions
-      .flatMap((source) =>
-        rowsOf(unplacedTemplate(source, readAloud), variants).map((row) => ({ source, row })),
+      .flatMap((entry) =>
+        rowsOf(unplacedTemplate(entry.source, readAloud), variants).map((row) => ({
+          ...entry,
+          row,
+        })),
       )
-      .map(({ source, row }, index) =>
+      .map(({ source, passage, row }, index) =>
         // A question's id may give its answer away.
         [
+          ...(passage ? [`Case: ${passage}`] : []),
           `${index + 1}. ${promptOf(row)}`,
           ...(keys ? [`Key (${source.id}): ${keyOf(row)}`] : []),
         ].join('\n'),
       );
-    return [`# ${title} (${id})`, ...entries].join('\n\n');
+    return [`# ${heading}`, ...entries].join('\n\n');
   });
   return sheets.join('\n\n');
 }

@@ -1,6 +1,7 @@
 import { BOARDS, CLASS_LEVELS } from '@study/shared';
 import type { Library } from '../library/load';
 import { classOfFile, type SchoolClass } from '../library/syllabus';
+import { assemblePapers } from '../papers/assemble';
 
 export interface SubjectReport extends SchoolClass {
   /** Its title. */
@@ -34,7 +35,7 @@ export function libraryReport(library: Library): LibraryReport {
       chapters: chapters.length,
       chaptersCovered: written.filter((ids) => ids.length > 0).length,
       lessons: lessonsIn(written.flat()),
-      mocks: 0,
+      mocks: library.papers.has(id) ? assemblePapers(library, id).mocks.length : 0,
     };
   });
   const rank = ({ board, classLevel }: SchoolClass): number =>

@@ -5,6 +5,7 @@ import { placeQuestions } from '@study/engine';
 import { markupPaperSchema } from '@study/shared';
 import { afterAll, expect, test } from 'vitest';
 import { stringify } from 'yaml';
+import { checkLibrary } from '../checks';
 import { expandLibrary, loadLibrary } from '../library';
 import { mintVariant } from '../questions/mint';
 import { assemblePapers } from './assemble';
@@ -154,4 +155,20 @@ test('choices, sub-parts and cases are laid out as the blueprint says', () => {
 
 test('a line that cannot be read says how to write it', () => {
   expect(() => libraryWith(blueprint(['five essays']))).toThrow('18 x mcq');
+});
+
+test.each([
+  ['a wrong total', blueprint(['3 x numeric']), 'The sections add up to 3'],
+  ['an unknown chapter', blueprint(['numeric'], { chapters: ['z'] }), 'no chapter "z"'],
+  ['an unequal choice', blueprint([{ any: 1, parts: ['numeric', 'numeric 0.5'] }]), 'equal marks'],
+  ['a shortage', blueprint(['assertion']), 'runs out of "assertion 1"'],
+  [
+    'a question of no topic',
+    { ...blueprint(['numeric']), questions: { 'maths/sums/z': questionsFor('z').slice(1, 2) } },
+    'no topic maths/sums/z',
+  ],
+])('the check finds %s', (_, papers, message) => {
+  const { library } = libraryWith(papers);
+  const { problems } = checkLibrary(library, { paths: [join(library.root, 'papers')] });
+  expect(problems).toMatchObject([{ message: expect.stringContaining(message) }]);
 });

@@ -2,7 +2,7 @@ import { createRandom, meanOf, questionIdsOf, totalMarks } from '@study/engine';
 import type { Paper } from '@study/shared';
 import { stableId, subjectNodeId, topicNodeId } from '../library/ids';
 import type { Library } from '../library/load';
-import type { Problem } from '../library/problem';
+import type { ValuePath } from '../library/problem';
 import { classOfFile, type SchoolClass } from '../library/syllabus';
 import { OutOfQuestions, PaperSetter } from './setter';
 import { stockOf, type ExaminedTopic, type PaperQuestionRow } from './stock';
@@ -22,11 +22,11 @@ export interface AssembledPapers {
   mocks: MockRecord[];
   questions: PaperQuestionRow[];
   /** One for each blueprint that could not give all its copies. */
-  shortages: Problem[];
+  shortages: { at: ValuePath; message: string }[];
 }
 
 /** The written topics of the syllabus that has the same path as the papers file. */
-export function examinedTopics(library: Library, id: string): ExaminedTopic[] {
+function examinedTopics(library: Library, id: string): ExaminedTopic[] {
   const { classLevel } = classOfFile(library.papers, id);
   return library.syllabuses.open(id).data.chapters.flatMap(({ title: chapter, topics }) =>
     topics
@@ -81,9 +81,7 @@ export function assemblePapers(library: Library, id: string): AssembledPapers {
         if (!(error instanceof OutOfQuestions)) throw error;
         const { slot, sectionIndex } = error;
         const message = `Copy ${copy} runs out of "${slot.kind} ${slot.marks}". Write more, or ask for fewer copies.`;
-        assembled.shortages.push(
-          file.problem(['papers', index, 'sections', sectionIndex], message),
-        );
+        assembled.shortages.push({ at: ['papers', index, 'sections', sectionIndex], message });
         return;
       }
     }
