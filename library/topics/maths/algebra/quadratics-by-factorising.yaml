@@ -6,10 +6,13 @@ lessons:
       - id: garden
         title: Meera's kitchen garden
         kind: hook
-        figure: { number-line: { from: -10, to: 5 } }
+        figure:
+          area-model: { width: [$x$, 3], height: [$x$, 2], area: [$x^2$, $3x$, $2x$, 6] }
         steps:
-          - say: Meera has a square bed of tomatoes behind her house in Nashik. We do not know its side, so call it $x$ metres.
-          - say: She makes the bed 3 metres longer and 2 metres wider. Now it covers 30 square metres.
+          - highlight: cell-1
+            say: Meera has a square bed of tomatoes behind her house in Nashik. We do not know its side, so call it $x$ metres.
+          - reveal: [cell-2, area-2, cell-3, area-3, cell-4, area-4]
+            say: She makes the bed 3 metres longer and 2 metres wider. Now it covers 30 square metres.
           - show: $(x + 3)(x + 2) = 30$
             say: Length times breadth gives this equation. How big was the old bed? Let us find a way to get $x$ out.
 
@@ -40,10 +43,12 @@ lessons:
       - id: roots
         title: Two roots, one garden
         kind: example
-        figure: { number-line: { from: -10, to: 5 } }
+        figure:
+          graph: { x: [-10, 5], y: [-40, 30], curves: [x^2 + 5x - 24], points: [[-8, 0], [3, 0]] }
         steps:
           - show: $x = -8$ or $x = 3$
-            say: The first bracket is zero at minus eight, and the second at three. These are the two roots of the equation.
+            reveal: points
+            say: The first bracket is zero at minus eight, and the second at three. These are the two roots, where the graph of the left side crosses the axis.
           - result: Side = 3 m
             say: No garden has a negative side, so Meera's bed was 3 metres across. Check it. Six metres by five is 30 square metres.
 
