@@ -35,7 +35,9 @@ export const accounts = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: 'Progress stays in the account {{email}}. Downloads are removed from this phone.',
+    message: 'Progress stays in the account {{email}}.',
+    unsent:
+      'Some work on this phone has not reached the server. If you sign out now, it is lost. Connect to the internet first to keep it.',
     stay: 'Stay signed in',
   },
 } as const;
