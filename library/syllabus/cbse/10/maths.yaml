@@ -16,6 +16,9 @@ chapters:
       - maths/algebra/quadratics-by-factorising
   - title: Arithmetic Progressions
     weight: 5
+    topics:
+      - maths/algebra/ap-nth-term
+      - maths/algebra/ap-sum
   - title: Triangles
     weight: 8
   - title: Coordinate Geometry
