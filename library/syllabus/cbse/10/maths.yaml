@@ -14,6 +14,7 @@ chapters:
     weight: 6
     topics:
       - maths/algebra/quadratics-by-factorising
+      - maths/algebra/quadratic-formula
   - title: Arithmetic Progressions
     weight: 5
     topics:
