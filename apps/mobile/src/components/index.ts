@@ -18,6 +18,7 @@ export { ContinueCard, LessonRow } from './LessonCards';
 export { Failure, Notice } from './Notice';
 export { Press } from './Press';
 export { ProgressBar, ProgressRing } from './Progress';
+export { useEm } from './rich-text/Line';
 export { imageUrl } from './rich-text/Picture';
 export { RichText } from './rich-text/RichText';
 export { IconTile, Row, RowGroup, SwitchRow } from './Row';

@@ -11,6 +11,7 @@ import { HomeScreen } from '@/screens/student/HomeScreen';
 import { SearchScreen } from '@/screens/student/SearchScreen';
 import { SubjectScreen } from '@/screens/student/SubjectScreen';
 import { SubjectsScreen } from '@/screens/student/SubjectsScreen';
+import { TopicScreen } from '@/screens/student/TopicScreen';
 import { ChapterTestScreen } from '@/screens/student/ChapterTestScreen';
 import { ExamScreen } from '@/screens/student/ExamScreen';
 import { MockAnswerScreen } from '@/screens/student/MockAnswerScreen';
@@ -37,6 +38,7 @@ export const SCREENS: { [Name in keyof StudentRoutes]?: ComponentType<StudentScr
     ExamPlan: ExamPlanScreen,
     Search: SearchScreen,
     Subject: SubjectScreen,
+    Topic: TopicScreen,
     ChapterTest: ChapterTestScreen,
     Exam: ExamScreen,
     MockAnswer: MockAnswerScreen,

@@ -13,3 +13,4 @@ export { questions } from './questions';
 export { subjects } from './subjects';
 export { mocks } from './mocks';
 export { photos } from './photos';
+export { topic } from './topic';

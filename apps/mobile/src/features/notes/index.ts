@@ -1,0 +1,1 @@
+export { TopicNotes } from './TopicNotes';
