@@ -34,7 +34,9 @@ export async function receiveUpload(request: Request): Promise<UploadFields & { 
     });
     form.on('field', (name, value) => fields.set(name, value));
     // A broken file also breaks the form, which reports it.
-    form.on('file', (_name, stream) => (reading = buffer(stream).catch(() => undefined)));
+    form.on('file', (_name, stream) => {
+      reading = buffer(stream).catch(() => undefined);
+    });
     await pipeline(Readable.fromWeb(request.body as ReadableStream), limited, form);
   } catch (error) {
     if (error instanceof ApiError) throw error;
