@@ -289,7 +289,7 @@ questions:
     scene: split
     pick: { v: 30..60 step 5, more: [5, 10, 15, 20] }
     let: { km: v*(v + more)/more }
-    where: [isInteger(km), km <= 600]
+    where: [isInteger(km), km <= 600, km != 360]
     ask: A train covers «km» km at a steady speed. At «more» km/h faster, it would take 1 hour less. Find its speed.
     answer: v
     unit: km/h

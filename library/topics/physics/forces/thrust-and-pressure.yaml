@@ -58,7 +58,7 @@ lessons:
             say: A liquid presses on the walls of its tank as well as the base. At any one point, it presses equally in all directions.
           - reveal: low
             show: Grows with depth
-            say: Lower down there is more water above, so the pressure is greater. Twice the depth gives twice the pressure. That is why a dam is thickest at the bottom.
+            say: Lower down there is more water above, so the pressure is greater. At twice the depth, the water's own pressure is twice as great. That is why a dam is thickest at the bottom.
           - show: Grows with density
             say: A denser liquid presses harder too. The shape and width of the tank make no difference.
       - id: air
@@ -102,7 +102,7 @@ note: |
   ## Liquids
   - A liquid presses on the base and the walls of its vessel.
   - At a point, its pressure is the same in all directions.
-  - Pressure increases in proportion to depth and density. It does not depend on the vessel's shape or width.
+  - The liquid's own pressure is proportional to depth and density. It does not depend on the vessel's shape or width.
 
   ## The atmosphere
   The weight of the air causes **atmospheric pressure**, about 1,00,000 Pa at sea level. It decreases with height, and is measured with a barometer. Straws, droppers and rubber suckers work because the air outside presses harder than the air inside.
