@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { Notebook } from '@/features/practice';
 import type { StudentRoutes, StudentScreenProps, StudentTabs } from '@/lib/routes';
+import { PlayerScreen } from '@/screens/student/PlayerScreen';
 import { PracticeScreen } from '@/screens/student/PracticeScreen';
 import { PracticeTestScreen } from '@/screens/student/PracticeTestScreen';
 import { QuickCheckScreen } from '@/screens/student/QuickCheckScreen';
@@ -29,6 +30,7 @@ export const TABS: { [Name in keyof StudentTabs]?: ComponentType } = {
 export const SCREENS: { [Name in keyof StudentRoutes]?: ComponentType<StudentScreenProps<Name>> } =
   {
     // What opens above the tabs.
+    Player: PlayerScreen,
     Practice: PracticeScreen,
     PracticeTest: PracticeTestScreen,
     QuickCheck: QuickCheckScreen,

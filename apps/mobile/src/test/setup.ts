@@ -30,6 +30,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: jest.fn() }));
 jest.mock('expo-secure-store', () => {
   const storage = jest.requireMock('@react-native-async-storage/async-storage');
   return {

@@ -7,6 +7,7 @@ export { examPlan } from './exam-plan';
 export { grading } from './grading';
 export { home } from './home';
 export { kit } from './kit';
+export { player } from './player';
 export { practice } from './practice';
 export { profiles } from './profiles';
 export { questions } from './questions';
